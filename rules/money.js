@@ -1,0 +1,103 @@
+// Amounts are decimal strings with the currency's ISO 4217 number of decimals.
+import currencyCodes from 'currency-codes';
+import Decimal from 'decimal.js';
+import { createEnumField, createField } from './fields.js';
+
+const MAX_INTEGER_DIGITS = 10;
+const CURRENCY_SYMBOLS = { EUR: '€', GBP: '£', USD: '$', JPY: '¥' };
+
+export const CURRENCIES = currencyCodes.data.map(({ code, currency }) => ({ code, name: currency }));
+const DECIMAL_COUNTS = new Map(currencyCodes.data.map(({ code, digits }) => [code, digits]));
+
+/** Returns `amount` with exactly the decimals of `currency`: "8.5" in EUR gives "8.50". */
+export function normalizeAmount(amount, currency) {
+  return new Decimal(amount).toFixed(DECIMAL_COUNTS.get(currency));
+}
+
+export function sumAmounts(amounts, currency) {
+  return normalizeAmount(Decimal.sum(0, ...amounts), currency);
+}
+
+export function isZeroAmount(amount) {
+  return new Decimal(amount).isZero();
+}
+
+/** Returns "€8.50" or "CHF 8.50". */
+export function formatMoney(amount, currency) {
+  return `${CURRENCY_SYMBOLS[currency] ?? `${currency} `}${normalizeAmount(amount, currency)}`;
+}
+
+export function formatPrice(amount, currency) {
+  return isZeroAmount(amount) ? 'Free' : formatMoney(amount, currency);
+}
+
+/** Removes thousands separators where they cannot be read as a decimal separator. */
+function removeGrouping(text, decimalCount) {
+  const match = /^([1-9]\d{0,2}(?:([.,\s'’])\d{3})(?:\2\d{3})*)((?!\2)[.,]\d+)?$/.exec(text);
+  if (!match) return text;
+  const [, integerPart, separator, fractionPart = ''] = match;
+  const groups = integerPart.split(separator);
+  const isAmbiguous = decimalCount > 0 && '.,'.includes(separator) && groups.length === 2 && !fractionPart;
+  return isAmbiguous ? text : groups.join('') + fractionPart;
+}
+
+/** Parses a typed amount. Returns `{ amount }`, or `{ error }` with a message for the user. */
+export function parseAmount(input, currency) {
+  const decimalCount = DECIMAL_COUNTS.get(currency);
+  const typedText = String(input)
+    .normalize('NFKC')
+    .toUpperCase()
+    .replace(currency, '')
+    .replace(CURRENCY_SYMBOLS[currency] ?? '', '')
+    .trim();
+  if (typedText.startsWith('-')) return { error: 'The amount can’t be negative' };
+
+  const match = /^(?=.*\d)(\d*)(?:[.,](\d*))?$/.exec(removeGrouping(typedText, decimalCount));
+  if (!match) return { error: `Enter an amount like ${normalizeAmount(12, currency)}` };
+
+  const [, integerDigits, fractionDigits = ''] = match;
+  if (fractionDigits.length === 3 && decimalCount !== 3 && /^[1-9]\d{0,2}$/.test(integerDigits)) {
+    const smallAmount = `${integerDigits}.${fractionDigits.padEnd(decimalCount, '0').slice(0, decimalCount)}`;
+    return {
+      error: `“${typedText}” can be read two ways. Write ${integerDigits}${fractionDigits} or ${smallAmount}`,
+    };
+  }
+  if (integerDigits.length > MAX_INTEGER_DIGITS) return { error: 'The amount is too large' };
+
+  const amount = new Decimal(`${integerDigits || 0}.${fractionDigits || 0}`);
+  if (amount.decimalPlaces() > decimalCount) {
+    return { error: `${currency} amounts have ${decimalCount ? `at most ${decimalCount}` : 'no'} decimals` };
+  }
+  return { amount: normalizeAmount(amount, currency) };
+}
+
+export function createCurrencyField({ required = false } = {}) {
+  return createEnumField({ label: 'Currency', values: [...DECIMAL_COUNTS.keys()], required });
+}
+
+/**
+ * Casts a typed amount to its normalized string. The currency is the sibling field `currency`,
+ * or else `currency` in the yup context.
+ */
+export function createAmountField({ label, required = false }) {
+  return createField({
+    isValid: (value) => typeof value === 'string' || Number.isFinite(value),
+    invalidMessage: `${label} must be an amount`,
+    requiredMessage: required && `${label} is required`,
+  }).when(['currency', '$currency'], ([siblingCurrency, contextCurrency], field) => {
+    const currency = siblingCurrency ?? contextCurrency;
+    if (!DECIMAL_COUNTS.has(currency)) return field;
+    return field
+      .transform((value) =>
+        value !== null && field.isType(value) ? (parseAmount(value, currency).amount ?? value) : value,
+      )
+      .test({
+        name: 'amount',
+        skipAbsent: true,
+        test(value, { createError }) {
+          const { error } = parseAmount(value, currency);
+          return error ? createError({ message: error }) : true;
+        },
+      });
+  });
+}
