@@ -1,0 +1,75 @@
+import { spawn } from 'node:child_process';
+import { fileURLToPath } from 'node:url';
+import { MailDev } from 'maildev';
+import { createAdapters } from '../server/adapters.js';
+import { readSettings } from '../server/settings.js';
+import { startServer } from '../server/startServer.js';
+import { exitWithError } from '../server/StartupError.js';
+import { ensureDatabase } from './localDatabase.js';
+import { createTownGeocoder } from './town/geocoder.js';
+import { createTownMapConfig } from './town/mapConfig.js';
+
+const { HOST = 'localhost', PORT = '3000' } = process.env;
+const EXPO_PORT = '8081';
+const SMTP_PORT = 1025;
+const MAILBOX_PORT = 1080;
+
+function resolvePath(relativePath) {
+  return fileURLToPath(new URL(relativePath, import.meta.url));
+}
+
+function startExpo() {
+  return spawn(
+    process.execPath,
+    [fileURLToPath(import.meta.resolve('expo/bin/cli')), 'start', '--web', '--port', EXPO_PORT],
+    {
+      cwd: resolvePath('../app'),
+      stdio: ['ignore', 'inherit', 'inherit'],
+      env: {
+        ...process.env,
+        BUNKSIDE_SERVER_URL: `http://${HOST}:${PORT}`,
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+        EXPO_UNSTABLE_HEADLESS: '1',
+        BROWSER: 'none',
+      },
+    },
+  );
+}
+
+async function startDevelopment() {
+  const settings = readSettings({
+    DATABASE_URL: await ensureDatabase('bunkside_dev'),
+    JWT_SECRET: 'development-only-secret-for-bunkside',
+    PUBLIC_URL: `http://${HOST}:${EXPO_PORT}`,
+    SMTP_URL: `smtp://127.0.0.1:${SMTP_PORT}`,
+    MAIL_FROM: 'Bunkside <mail@bunkside.example>',
+    PHOTO_DIR: resolvePath('.data/photos'),
+    HOST,
+    PORT,
+  });
+  const mailbox = new MailDev({
+    smtp: SMTP_PORT,
+    web: MAILBOX_PORT,
+    ip: '127.0.0.1',
+    webIp: '127.0.0.1',
+    silent: true,
+  });
+  await mailbox.start();
+  const server = await startServer({
+    settings,
+    ...createAdapters(settings),
+    geocoder: createTownGeocoder(),
+    mapConfig: createTownMapConfig(),
+    logOptions: { level: 'warn' },
+  });
+
+  const expo = startExpo();
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => expo.kill());
+  expo.on('exit', async (exitCode) => {
+    await Promise.all([server.stop(), mailbox.stop()]);
+    process.exit(exitCode);
+  });
+}
+
+startDevelopment().catch(exitWithError);

@@ -1,0 +1,3 @@
+export async function endStay() {}
+export async function endExpiredStays() {}
+export async function endAllExpiredStays() {}

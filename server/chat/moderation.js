@@ -1,0 +1,3 @@
+export async function deleteMessage() {}
+export async function anonymizeAuthor() {}
+export async function findReportableMessage() {}

@@ -1,0 +1,43 @@
+import { Logger, run } from 'graphile-worker';
+import { endAllExpiredStays } from '../access/endStay.js';
+import { sendQueuedMail } from '../mail/mailQueue.js';
+import { deleteAbandonedPhotos } from '../photos/cleanup.js';
+import { eraseOldStays } from '../profiles/erasure.js';
+import { sendSignupMail } from '../signups/queuedMail.js';
+
+/** Each task is called with `(context, payload)`. */
+const TASKS = {
+  send_mail: sendQueuedMail,
+  send_signup_mail: sendSignupMail,
+  end_expired_stays: endAllExpiredStays,
+  erase_old_stays: eraseOldStays,
+  delete_abandoned_photos: deleteAbandonedPhotos,
+};
+
+const CRONTAB = `
+* * * * * end_expired_stays ?max=1
+17 * * * * erase_old_stays ?max=1
+47 * * * * delete_abandoned_photos ?max=1
+`;
+
+export async function startWorker(context) {
+  const taskEntries = Object.entries(TASKS).map(([name, runTask]) => [
+    name,
+    async (payload) => {
+      await runTask(context, payload);
+    },
+  ]);
+  const runner = await run({
+    pgPool: context.pool,
+    taskList: Object.fromEntries(taskEntries),
+    crontab: CRONTAB,
+    concurrency: 3,
+    noHandleSignals: true,
+    // The library's own log lines quote error messages, which can contain email addresses.
+    logger: new Logger(() => () => {}),
+  });
+  runner.events.on('job:error', ({ job, error }) => {
+    context.log.error({ err: error, task: job.task_identifier, attempt: job.attempts }, 'job failed');
+  });
+  return runner;
+}

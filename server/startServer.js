@@ -1,0 +1,21 @@
+import { buildServer } from './buildServer.js';
+import { migrateDatabase } from './database/migrate.js';
+import { startWorker } from './jobs/worker.js';
+import { StartupError } from './StartupError.js';
+
+/** Migrates the database, listens and starts the job worker. `stop` drains both and closes the pool. */
+export async function startServer(dependencies) {
+  const { pool, settings } = dependencies;
+  await migrateDatabase(pool);
+  const { server, context } = await buildServer(dependencies);
+  const url = await server.listen({ host: settings.host, port: settings.port }).catch((error) => {
+    throw new StartupError(`Cannot listen on HOST=${settings.host} PORT=${settings.port} (${error.code}).`);
+  });
+  const worker = await startWorker(context);
+
+  async function stop() {
+    await Promise.all([server.close(), worker.stop()]);
+    await pool.end();
+  }
+  return { url, context, routes: server.registeredRoutes, stop };
+}
