@@ -1,0 +1,47 @@
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider as StoreProvider } from 'react-redux';
+import AppFrame from './components/AppFrame';
+import ConfirmHost from './components/Modal/ConfirmHost';
+import SessionEffects from './components/SessionEffects';
+import { FONT_ASSETS } from './constants/typography';
+import { ThemeProvider } from './hooks/useTheme';
+import AppStack from './navigations/AppStack';
+import { createStore } from './store/createStore';
+
+SplashScreen.preventAutoHideAsync();
+
+export default function App() {
+  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  const [store, setStore] = useState(null);
+  const isReady = store !== null && (areFontsLoaded || fontError !== null);
+
+  useEffect(() => {
+    createStore().then(setStore);
+  }, []);
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  return (
+    <StoreProvider store={store}>
+      <ThemeProvider>
+        <SafeAreaProvider>
+          <KeyboardProvider>
+            <StatusBar style="light" />
+            <AppFrame>
+              <ConfirmHost />
+              <SessionEffects />
+              <AppStack />
+            </AppFrame>
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </ThemeProvider>
+    </StoreProvider>
+  );
+}

@@ -1,0 +1,69 @@
+import { useWindowDimensions, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { RADIUS, SHADOWS, SPACING } from '../constants/layout';
+import { createThemedStyles } from '../hooks/useTheme';
+import AppText from './AppText';
+import Logo from './art/Logo';
+import BackButton from './BackButton';
+import Entrance from './Entrance';
+import Gradient from './Gradient';
+import OfflineBanner from './OfflineBanner';
+import StatusBarBackdrop from './StatusBarBackdrop';
+
+/** The frame of the join and sign-in screens: the logo on a gradient, and a panel. `compact` suits long forms. */
+export default function AuthScreen({ title, subtitle, compact = false, children }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const discSize = compact ? 80 : 112;
+  const headerHeight = Math.max(discSize + 64, height * (compact ? 0.18 : 0.3)) + insets.top;
+
+  return (
+    <View style={styles.screen}>
+      <KeyboardAwareScrollView bottomOffset={96} keyboardShouldPersistTaps="handled">
+        <Gradient style={[styles.header, { height: headerHeight, paddingTop: insets.top }]}>
+          <BackButton style={[styles.back, { top: insets.top + SPACING.lg }]} />
+          <View style={[styles.disc, { width: discSize, height: discSize }]}>
+            <Logo size={discSize * 0.62} />
+          </View>
+        </Gradient>
+        <View style={[styles.panel, { paddingBottom: insets.bottom + SPACING.xxl }]}>
+          <Entrance style={styles.content}>
+            <View style={styles.titles}>
+              <AppText role="heading" variant="tabTitle">
+                {title}
+              </AppText>
+              {Boolean(subtitle) && <AppText color="muted">{subtitle}</AppText>}
+            </View>
+            <OfflineBanner />
+            {children}
+          </Entrance>
+        </View>
+      </KeyboardAwareScrollView>
+      <StatusBarBackdrop />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.card },
+  header: { alignItems: 'center', justifyContent: 'center', paddingBottom: RADIUS.panel },
+  back: { position: 'absolute', left: SPACING.xl },
+  disc: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.full,
+    backgroundColor: colors.white,
+    boxShadow: SHADOWS.card,
+  },
+  panel: {
+    marginTop: -RADIUS.panel,
+    padding: SPACING.xxl,
+    borderTopLeftRadius: RADIUS.panel,
+    borderTopRightRadius: RADIUS.panel,
+    backgroundColor: colors.card,
+  },
+  content: { gap: SPACING.lg },
+  titles: { gap: SPACING.xs },
+}));

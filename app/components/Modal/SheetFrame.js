@@ -1,0 +1,117 @@
+import { useEffect, useState } from 'react';
+import { Modal, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../../constants/layout';
+import { createThemedStyles } from '../../hooks/useTheme';
+import { recordSheetDismissal, waitForSheetDismissal } from '../../services/sheetDismissal';
+import AppText from '../AppText';
+import Entrance from '../Entrance';
+import Gradient from '../Gradient';
+import IconButton from '../IconButton';
+
+const MAX_HEIGHT_RATIO = 0.8;
+
+/** The modal and layout that Sheet and ConfirmHost share. It is open for as long as it is mounted. */
+export default function SheetFrame({
+  title,
+  onClose,
+  scrollable = true,
+  padded = true,
+  footer,
+  overlay,
+  children,
+}) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
+  const [isPresented, setIsPresented] = useState(false);
+
+  useEffect(() => {
+    waitForSheetDismissal().then(() => setIsPresented(true));
+    return recordSheetDismissal;
+  }, []);
+
+  return (
+    <Modal
+      visible={isPresented}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, { paddingTop: insets.top + SPACING.sm }]}
+      >
+        <Entrance
+          distance={40}
+          style={[
+            styles.sheet,
+            { paddingBottom: insets.bottom },
+            scrollable ? { maxHeight } : { height: maxHeight },
+          ]}
+        >
+          <Gradient style={styles.head}>
+            <AppText
+              role="heading"
+              aria-level={2}
+              variant="cardTitle"
+              color="onHeader"
+              numberOfLines={3}
+              style={styles.fill}
+            >
+              {title}
+            </AppText>
+            <IconButton icon="close" label="Close" variant="header" onPress={onClose} />
+          </Gradient>
+          {scrollable ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={padded ? styles.paddedBody : styles.listBody}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={styles.fill}>{children}</View>
+          )}
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </Entrance>
+        <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={StyleSheet.absoluteFill} />
+      </KeyboardAvoidingView>
+      {overlay}
+    </Modal>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  fill: { flex: 1 },
+  scrim: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  sheet: {
+    zIndex: 1,
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    overflow: 'hidden',
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: colors.card,
+  },
+  head: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.md,
+    paddingLeft: SPACING.xl,
+    paddingRight: SPACING.lg,
+  },
+  paddedBody: { gap: SPACING.lg, padding: SPACING.xl },
+  listBody: { paddingVertical: SPACING.sm, paddingHorizontal: SPACING.xs },
+  footer: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.xl,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.lg,
+  },
+}));

@@ -1,0 +1,44 @@
+import { useEffect } from 'react';
+import { useStore } from 'react-redux';
+import { useLiveConnection } from '../hooks/useLiveConnection';
+import { useNetworkMonitor } from '../hooks/useNetworkMonitor';
+import { useSession } from '../hooks/useSession';
+import { activityApi } from '../services/api/activityApi';
+import { hostelApi } from '../services/api/hostelApi';
+import { meApi } from '../services/api/meApi';
+import { placeApi } from '../services/api/placeApi';
+import { sessionApi } from '../services/api/sessionApi';
+import { startSession } from '../store/sessionSlice';
+
+/** Runs the background work of the current session. Renders nothing. */
+export default function SessionEffects() {
+  const { kind, id, hostelId } = useSession();
+  useNetworkMonitor();
+  if (kind === 'signedOut' || kind === 'endedGuest') return null;
+  return <OpenSessionEffects key={`${id}:${hostelId}`} />;
+}
+
+function OpenSessionEffects() {
+  const store = useStore();
+  const { role, hostelId, isMember } = useSession();
+  useLiveConnection();
+
+  // These subscriptions fill the offline cache whether or not their tabs are opened.
+  const { data: me } = meApi.useGetMeQuery();
+  hostelApi.endpoints.getHostel.useQuerySubscription(hostelId, { skip: !isMember });
+  activityApi.endpoints.getActivities.useQuerySubscription(undefined, { skip: !isMember });
+  placeApi.endpoints.getPlaces.useQuerySubscription(undefined, { skip: !isMember });
+
+  // Renews a staff token's expiry on each start, and its claims when the role or the hostel changes.
+  const staffPosition = role !== 'guest' && me ? `${me.role}:${me.hostelId}` : null;
+  useEffect(() => {
+    if (staffPosition) refreshToken(store);
+  }, [store, staffPosition]);
+  return null;
+}
+
+async function refreshToken({ dispatch, getState }) {
+  const { token } = getState().session;
+  const { data } = await dispatch(sessionApi.endpoints.refreshToken.initiate(undefined, { track: false }));
+  if (data && getState().session.token === token) dispatch(startSession({ token: data.token }));
+}

@@ -1,0 +1,29 @@
+import { StyleSheet } from 'react-native';
+import AppText from './AppText';
+import IconButton from './IconButton';
+import Row from './Row';
+
+/** `unitLabel` names the buttons, as in "More nights". `valueLabel` is the visible text, as in "2 nights". */
+export default function Stepper({ value, min, max, unitLabel, valueLabel = String(value), onChange }) {
+  return (
+    <Row>
+      <IconButton
+        icon="minus"
+        label={`Fewer ${unitLabel}`}
+        disabled={value <= min}
+        onPress={() => onChange(value - 1)}
+      />
+      <AppText aria-live="polite" weight="bold" centered style={styles.value}>
+        {valueLabel}
+      </AppText>
+      <IconButton
+        icon="plus"
+        label={`More ${unitLabel}`}
+        disabled={value >= max}
+        onPress={() => onChange(value + 1)}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ value: { minWidth: 32, flexGrow: 1, flexShrink: 1 } });

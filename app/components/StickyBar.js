@@ -1,0 +1,28 @@
+import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { RADIUS, SHADOWS, SPACING } from '../constants/layout';
+import { useBottomInset } from '../hooks/useBottomInset';
+import { createThemedStyles } from '../hooks/useTheme';
+
+/** The bottom bar that holds a screen's main button. It rises with the keyboard. */
+export default function StickyBar({ children }) {
+  const styles = useStyles();
+  const bottomInset = useBottomInset();
+  return (
+    <KeyboardStickyView offset={{ opened: bottomInset }}>
+      <View style={[styles.bar, { paddingBottom: bottomInset + SPACING.lg }]}>{children}</View>
+    </KeyboardStickyView>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  bar: {
+    gap: SPACING.sm,
+    paddingTop: SPACING.lg,
+    paddingHorizontal: SPACING.xl,
+    borderTopLeftRadius: RADIUS.panel,
+    borderTopRightRadius: RADIUS.panel,
+    backgroundColor: colors.card,
+    boxShadow: SHADOWS.bar,
+  },
+}));

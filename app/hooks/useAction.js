@@ -1,0 +1,26 @@
+import { useRef, useState } from 'react';
+import { showToast } from '../services/toast';
+
+/** Returns `[runAction, isRunning]`. A call during a run is ignored, and a failure shows a toast. */
+export function useAction(action) {
+  const isRunningRef = useRef(false);
+  const [isRunning, setIsRunning] = useState(false);
+
+  async function runAction(...args) {
+    if (isRunningRef.current) return;
+    isRunningRef.current = true;
+    setIsRunning(true);
+    try {
+      await action(...args);
+    } catch (error) {
+      // API errors are plain objects with a message for the user. An Error instance is a defect.
+      const isDefect = error instanceof Error;
+      showToast(isDefect ? 'Something went wrong. Please try again.' : error.message);
+      if (isDefect) throw error;
+    } finally {
+      isRunningRef.current = false;
+      setIsRunning(false);
+    }
+  }
+  return [runAction, isRunning];
+}

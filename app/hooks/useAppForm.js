@@ -1,0 +1,27 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useForm } from 'react-hook-form';
+import { showToast } from '../services/toast';
+import { useAction } from './useAction';
+
+/**
+ * Returns react-hook-form's form, plus `submit`, `isSaving` and `hasUnsavedChanges`.
+ * `onSubmit` receives the values cast by `schema`. When it rejects with an API error, the form keeps its
+ * values, shows a toast, and shows `error.fields` beside the fields.
+ */
+export function useAppForm({ schema, defaultValues, context, onSubmit }) {
+  const form = useForm({ resolver: yupResolver(schema), defaultValues, context });
+
+  async function saveValues(values) {
+    try {
+      await onSubmit(values);
+    } catch (error) {
+      for (const [path, message] of Object.entries(error.fields ?? {})) form.setError(path, { message });
+      throw error;
+    }
+  }
+
+  const [submit, isSaving] = useAction(() =>
+    form.handleSubmit(saveValues, () => showToast('Check the highlighted fields'))(),
+  );
+  return { ...form, submit, isSaving, hasUnsavedChanges: form.formState.isDirty && !isSaving };
+}

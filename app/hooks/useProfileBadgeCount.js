@@ -1,0 +1,3 @@
+export function useProfileBadgeCount() {
+  return 0;
+}

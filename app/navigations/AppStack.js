@@ -1,0 +1,51 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { lazy, useMemo } from 'react';
+import { useSession } from '../hooks/useSession';
+import { useTheme } from '../hooks/useTheme';
+import { createLinking } from './linking';
+import { STACK_ROUTES } from './routes';
+import { renderScreenLayout } from './screenLayout';
+
+const Stack = createStackNavigator();
+const HomeTabs = lazy(() => import('./HomeTabs'));
+
+const ROOT_ROUTE_NAMES = {
+  signedOut: 'Welcome',
+  waitingGuest: 'Waiting',
+  endedGuest: 'StayEnded',
+  account: 'CreateHostel',
+  guest: 'Home',
+  staff: 'Home',
+  owner: 'Home',
+};
+// Without `flex: 1` a card grows with its content in browsers, and the page scrolls instead of the list.
+const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+const DOCUMENT_TITLE = { formatter: (options) => [options?.title, 'Bunkside'].filter(Boolean).join(' · ') };
+
+export default function AppStack() {
+  const { kind, isMember } = useSession();
+  const { colors, scheme } = useTheme();
+  const rootRouteName = ROOT_ROUTE_NAMES[kind];
+  const linking = useMemo(() => createLinking(rootRouteName), [rootRouteName]);
+  const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+  const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.page, card: colors.card } };
+
+  return (
+    <NavigationContainer linking={linking} theme={theme} documentTitle={DOCUMENT_TITLE}>
+      <Stack.Navigator
+        initialRouteName={rootRouteName}
+        screenOptions={SCREEN_OPTIONS}
+        screenLayout={renderScreenLayout}
+      >
+        {/* A new navigationKey removes the screens of the previous session kind from the stack. */}
+        <Stack.Group navigationKey={rootRouteName}>
+          {isMember && <Stack.Screen name="Home" component={HomeTabs} />}
+          {STACK_ROUTES.filter(({ kinds }) => kinds.includes(kind)).map(({ name, title, component }) => (
+            <Stack.Screen key={name} name={name} component={component} options={{ title }} />
+          ))}
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

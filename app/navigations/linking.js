@@ -1,0 +1,16 @@
+import { STACK_ROUTES } from './routes';
+
+const TAB_PATHS = { Info: 'info', Activities: 'activities', Map: 'map', Chat: 'chat', Profile: 'profile' };
+
+/** Maps /app/<path> and bunkside://app/<path> to screens. `rootRouteName` is put under a linked screen. */
+export function createLinking(rootRouteName) {
+  const stackPaths = Object.fromEntries(STACK_ROUTES.map(({ name, path }) => [name, path]));
+  return {
+    prefixes: ['bunkside://'],
+    config: {
+      path: 'app',
+      initialRouteName: rootRouteName,
+      screens: { Home: { screens: TAB_PATHS }, ...stackPaths },
+    },
+  };
+}

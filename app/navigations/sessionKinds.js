@@ -1,0 +1,2 @@
+export const STAFF_KINDS = ['staff', 'owner'];
+export const MEMBER_KINDS = ['guest', ...STAFF_KINDS];

@@ -1,0 +1,30 @@
+import { createApi } from '@reduxjs/toolkit/query/react';
+import { setOffline } from '../../store/networkSlice';
+import { applyAccessError } from '../../store/sessionSlice';
+import { sendRequest } from '../httpClient';
+
+/** `request` is a URL, or an axios config such as `{ url, method, data, params }`. */
+async function runQuery(request, { dispatch, getState }) {
+  const config = typeof request === 'string' ? { url: request } : request;
+  const { token } = getState().session;
+  try {
+    const data = await sendRequest({ ...config, token });
+    dispatch(setOffline(false));
+    return { data };
+  } catch (error) {
+    dispatch(setOffline(error.code === 'offline'));
+    dispatch(applyAccessError({ code: error.code, token }));
+    return { error };
+  }
+}
+
+export const baseApi = createApi({
+  baseQuery: runQuery,
+  // A tag is named after the topic of the socket's "changed" frame that invalidates it.
+  tagTypes: ['me', 'hostel', 'activities', 'signups', 'places', 'guests', 'staff', 'reports'],
+  keepUnusedDataFor: 24 * 60 * 60,
+  refetchOnMountOrArgChange: true,
+  refetchOnFocus: true,
+  refetchOnReconnect: true,
+  endpoints: () => ({}),
+});

@@ -1,0 +1,36 @@
+import { createListenerMiddleware } from '@reduxjs/toolkit';
+import { baseApi } from '../services/api/baseApi';
+import { meApi } from '../services/api/meApi';
+import { deleteStoredCache } from './cachePersistence';
+import { selectIsOffline } from './networkSlice';
+import { storeSession } from './sessionPersistence';
+import { selectCacheOwner, selectSession, setStayStatus } from './sessionSlice';
+
+/** Returns the middleware that runs the side effects of session and network changes. */
+export function createListeners() {
+  const { middleware, startListening } = createListenerMiddleware();
+  function listenForChange(selectValue, effect) {
+    startListening({
+      predicate: (action, state, previousState) => selectValue(state) !== selectValue(previousState),
+      effect: (action, { dispatch, getState }) => effect(selectValue(getState()), dispatch),
+    });
+  }
+
+  listenForChange((state) => state.session, storeSession);
+  listenForChange(selectCacheOwner, (owner, dispatch) => {
+    dispatch(baseApi.util.resetApiState());
+    return deleteStoredCache();
+  });
+  listenForChange(selectIsOffline, (isOffline, dispatch) => {
+    const { onOffline, onOnline } = baseApi.internalActions;
+    dispatch(isOffline ? onOffline() : onOnline());
+  });
+  startListening({
+    matcher: meApi.endpoints.getMe.matchFulfilled,
+    effect({ payload: me }, { dispatch, getState }) {
+      const { id, kind } = selectSession(getState());
+      if (kind === 'waitingGuest' && me.id === id) dispatch(setStayStatus(me.status));
+    },
+  });
+  return middleware;
+}

@@ -1,0 +1,20 @@
+import { jwtDecode } from 'jwt-decode';
+import { secureStorage } from '../services/secureStorage';
+
+const SESSION_KEY = 'bunkside.session';
+
+/** Returns the stored session state, or undefined when it is missing or damaged. */
+export async function loadStoredSession() {
+  try {
+    const { token, stayStatus } = JSON.parse(await secureStorage.getItem(SESSION_KEY));
+    return jwtDecode(token).sub ? { token, stayStatus } : undefined;
+  } catch {
+    return undefined;
+  }
+}
+
+export function storeSession(session) {
+  return session.token
+    ? secureStorage.setItem(SESSION_KEY, JSON.stringify(session))
+    : secureStorage.removeItem(SESSION_KEY);
+}

@@ -1,0 +1,56 @@
+import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { jwtDecode } from 'jwt-decode';
+
+const SIGNED_OUT_STATE = { token: null, stayStatus: null };
+const KINDS_BY_STAY_STATUS = { waiting: 'waitingGuest', active: 'guest', ended: 'endedGuest' };
+
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState: SIGNED_OUT_STATE,
+  reducers: {
+    /** `stayStatus` is the membership's status, and is ignored for staff. */
+    startSession: (state, { payload: { token, stayStatus = 'active' } }) => ({ token, stayStatus }),
+    endSession: () => SIGNED_OUT_STATE,
+    setStayStatus(state, { payload }) {
+      state.stayStatus = payload;
+    },
+    /** Applies an error `code` from HTTP or the socket, unless `token` has been replaced since it was sent. */
+    applyAccessError(state, { payload: { code, token } }) {
+      if (token !== state.token) return state;
+      if (code === 'session_ended') return SIGNED_OUT_STATE;
+      if (code === 'stay_ended') return { token, stayStatus: 'ended' };
+      if (code === 'approval_pending') return { token, stayStatus: 'waiting' };
+      return state;
+    },
+  },
+});
+
+export const { startSession, endSession, setStayStatus, applyAccessError } = sessionSlice.actions;
+
+function getSessionKind({ role, hostelId }, stayStatus) {
+  if (!role) return 'signedOut';
+  if (role === 'guest') return KINDS_BY_STAY_STATUS[stayStatus];
+  return hostelId ? role : 'account';
+}
+
+export const selectSession = createSelector([(state) => state.session], ({ token, stayStatus }) => {
+  const claims = token ? jwtDecode(token) : {};
+  const kind = getSessionKind(claims, stayStatus);
+  const isStaff = kind === 'staff' || kind === 'owner';
+  return {
+    kind,
+    token,
+    id: claims.sub,
+    role: claims.role,
+    hostelId: claims.hostelId,
+    isMember: isStaff || kind === 'guest',
+    isStaff,
+    isOwner: kind === 'owner',
+  };
+});
+
+/** Identifies whose data the cache may hold. The cache is cleared whenever this value changes. */
+export function selectCacheOwner(state) {
+  const { kind, id, hostelId } = selectSession(state);
+  return kind === 'signedOut' || kind === 'endedGuest' ? null : `${id}:${hostelId}`;
+}
