@@ -1,0 +1,15 @@
+export const HOSTEL = {
+  id: '00000000-0000-4000-8000-000000000001',
+  name: 'River House',
+  city: 'Lisbon',
+  address: '12 Harbour Street',
+  lat: 38.71,
+  lng: -9.14,
+  phones: ['+351 210 000 000'],
+  emails: ['hello@riverhouse.example'],
+  website: null,
+  reservationUrl: 'https://book.riverhouse.example/stay',
+  timezone: 'Europe/Lisbon',
+  currency: 'EUR',
+  now: '2027-07-08T12:00:00+01:00',
+};

@@ -1,0 +1,48 @@
+import { mkdir } from 'node:fs/promises';
+import { fileURLToPath } from 'node:url';
+import AxeBuilder from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+import sharp from 'sharp';
+
+const OUTPUT_DIRECTORY = fileURLToPath(new URL('../../output/screens', import.meta.url));
+const GAP_PIXELS = 12;
+const SHEET_HEIGHT = 844;
+// The first variant is captured last, which leaves the page as the test opened it.
+const VARIANTS = [
+  { width: 390, height: 844, colorScheme: 'light', left: 0, top: 0, isAudited: true },
+  { width: 390, height: 844, colorScheme: 'dark', left: 402, top: 0, isAudited: true },
+  { width: 320, height: 568, colorScheme: 'dark', left: 804, top: 0 },
+  { width: 320, height: 568, colorScheme: 'light', left: 1136, top: 0 },
+  { width: 1280, height: 720, colorScheme: 'light', left: 804, top: 568 + GAP_PIXELS },
+];
+
+async function findAccessibilityViolations(page) {
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) =>
+      nodes.map((node) => `${id}: ${node.html.slice(0, 200)} ${node.failureSummary}`),
+    );
+}
+
+/** Writes output/screens/<name>.png with the page in both themes and three sizes, and checks it with axe. */
+export async function captureScreen(page, name) {
+  const tiles = [];
+  for (const { width, height, colorScheme, left, top, isAudited } of VARIANTS.toReversed()) {
+    await page.setViewportSize({ width, height });
+    await page.emulateMedia({ colorScheme });
+    await page.evaluate(() => document.fonts.ready);
+    // Lists and the map lay out again over several frames after a resize.
+    await page.waitForTimeout(200);
+    const input = await sharp(await page.screenshot())
+      .resize({ height: Math.min(height, SHEET_HEIGHT - top) })
+      .toBuffer();
+    tiles.push({ input, left, top });
+    if (isAudited)
+      expect.soft(await findAccessibilityViolations(page), `axe: ${name}, ${colorScheme}`).toEqual([]);
+  }
+  await mkdir(OUTPUT_DIRECTORY, { recursive: true });
+  await sharp({ create: { width: 1456, height: SHEET_HEIGHT, channels: 3, background: 'gray' } })
+    .composite(tiles)
+    .toFile(`${OUTPUT_DIRECTORY}/${name}.png`);
+}
