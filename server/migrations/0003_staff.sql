@@ -24,3 +24,33 @@ CREATE TRIGGER notify_me AFTER UPDATE ON staff_members
   FOR EACH ROW EXECUTE FUNCTION notify_change('me', 'hostel_id', 'user_id');
 CREATE TRIGGER notify_access AFTER UPDATE OR DELETE ON staff_members
   FOR EACH ROW EXECUTE FUNCTION notify_change('access', 'hostel_id', 'user_id');
+
+-- A user row has no hostel id for notify_change. A no-op update of its staff_members row fires the three
+-- triggers above, so a new name reaches open screens and a new session_version closes open sockets.
+CREATE FUNCTION notify_user_change() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  UPDATE staff_members SET added_at = added_at WHERE user_id = NEW.id;
+  RETURN NULL;
+END
+$$;
+CREATE TRIGGER notify_user AFTER UPDATE ON users FOR EACH ROW EXECUTE FUNCTION notify_user_change();
+
+CREATE TABLE invites (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  code text NOT NULL UNIQUE,
+  hostel_id uuid NOT NULL REFERENCES hostels ON DELETE CASCADE,
+  expires_at timestamptz NOT NULL,
+  -- used_at decides whether the invite is spent, because deleting the account clears used_by.
+  used_at timestamptz,
+  used_by uuid REFERENCES users ON DELETE SET NULL
+);
+CREATE INDEX ON invites (hostel_id, expires_at);
+CREATE INDEX ON invites (used_by);
+
+CREATE TABLE password_resets (
+  -- SHA-256 of the emailed token. The raw token is never stored.
+  token_hash text PRIMARY KEY,
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  expires_at timestamptz NOT NULL
+);
+CREATE INDEX ON password_resets (user_id);

@@ -1,0 +1,50 @@
+import { inviteRedemptionSchema } from '@bunkside/rules/invites.js';
+import {
+  passwordChangeSchema,
+  passwordResetSchema,
+  resetRequestSchema,
+  staffSignInSchema,
+  staffSignUpSchema,
+} from '@bunkside/rules/staffAccounts.js';
+import { parseInput } from '../http/input.js';
+import { allowAccess } from '../sessions/accessRules.js';
+import { createTokenResponse } from './accounts.js';
+import { joinHostelStaff } from './inviteRedemption.js';
+import { requestPasswordReset, resetPassword } from './passwordReset.js';
+import { changePassword } from './passwords.js';
+import { authenticateAccount } from './signIn.js';
+import { createAccount } from './signUp.js';
+
+export function registerAccountRoutes(server, context) {
+  server.post('/staff/signup', allowAccess('public'), async ({ body, ip }, reply) => {
+    const account = await createAccount(context, { ...parseInput(staffSignUpSchema, body), ipAddress: ip });
+    return reply.status(201).send(createTokenResponse(context, account));
+  });
+
+  server.post('/staff/signin', allowAccess('public'), async ({ body, ip }) => {
+    const credentials = parseInput(staffSignInSchema, body);
+    const account = await authenticateAccount(context, { ...credentials, ipAddress: ip });
+    return createTokenResponse(context, account);
+  });
+
+  server.post('/staff/forgot-password', allowAccess('public'), async ({ body, ip }, reply) => {
+    await requestPasswordReset(context, { ...parseInput(resetRequestSchema, body), ipAddress: ip });
+    return reply.status(204).send();
+  });
+
+  server.post('/staff/reset-password', allowAccess('public'), async ({ body }) => {
+    const account = await resetPassword(context, parseInput(passwordResetSchema, body));
+    return createTokenResponse(context, account);
+  });
+
+  server.put('/me/password', allowAccess('staffAccount'), async ({ session, body }) => {
+    const account = await changePassword(context, session.id, parseInput(passwordChangeSchema, body));
+    return createTokenResponse(context, account);
+  });
+
+  server.post('/invites/redeem', allowAccess('staffAccount'), async ({ session, body, ip }) => {
+    const { inviteCode } = parseInput(inviteRedemptionSchema, body);
+    const account = await joinHostelStaff(context, { userId: session.id, inviteCode, ipAddress: ip });
+    return createTokenResponse(context, account);
+  });
+}

@@ -1,0 +1,34 @@
+import { queryRow } from '../database/queries.js';
+
+const SELECT_ACCOUNT = `
+  SELECT id, email, password_hash, session_version, role, hostel_id
+    FROM users LEFT JOIN staff_members ON user_id = id`;
+
+/** An account is a user row with its `role` and `hostel_id`, which are null without a hostel. */
+export function findAccountById(database, userId) {
+  return queryRow(database, `${SELECT_ACCOUNT} WHERE id = $1`, [userId]);
+}
+
+export function findAccountByEmail(database, email) {
+  return queryRow(database, `${SELECT_ACCOUNT} WHERE email = $1`, [email]);
+}
+
+/** Returns the user's role, or undefined, and keeps it from changing until `transaction` ends. */
+export async function lockStaffRole(transaction, userId) {
+  // The lock on the user row also blocks a concurrent insert into staff_members.
+  await transaction.query('SELECT FROM users WHERE id = $1 FOR UPDATE', [userId]);
+  const member = await queryRow(transaction, 'SELECT role FROM staff_members WHERE user_id = $1 FOR UPDATE', [
+    userId,
+  ]);
+  return member?.role;
+}
+
+export function createTokenResponse({ tokens }, account) {
+  const token = tokens.sign({
+    id: account.id,
+    role: account.role ?? 'staff',
+    hostelId: account.hostel_id,
+    sessionVersion: account.session_version,
+  });
+  return { token };
+}

@@ -1,0 +1,49 @@
+// Everyone in a hostel shares one IP address, so limits by IP address alone are set far above honest use.
+import { HttpError } from '../http/errors.js';
+import { createRateLimit } from '../http/rateLimit.js';
+
+const QUARTER_HOUR = { durationSeconds: 15 * 60, message: 'Too many tries. Please try again in 15 minutes.' };
+const HOUR = { durationSeconds: 60 * 60, message: 'Too many tries. Please try again in an hour.' };
+
+const LIMIT_OPTIONS = {
+  signInByEmailAndIp: { ...QUARTER_HOUR, points: 10 },
+  signInByIp: { ...QUARTER_HOUR, points: 100 },
+  signInByEmail: { ...HOUR, points: 100 },
+  signUpByIp: { ...HOUR, points: 60 },
+  inviteByIp: { ...QUARTER_HOUR, points: 20 },
+  resetByEmail: { ...HOUR, points: 5 },
+  resetByIp: { ...HOUR, points: 50 },
+  passwordCheckByUser: { ...QUARTER_HOUR, points: 10 },
+};
+const FAILED_GUESS_CODES = ['incorrect_credentials', 'incorrect_password', 'invalid_invite'];
+
+// Each limiter starts a cleanup timer, so a server creates them once.
+const rateLimitsByContext = new WeakMap();
+
+/** Returns the rate limits of `context`, by the keys of LIMIT_OPTIONS. */
+export function getStaffRateLimits(context) {
+  if (!rateLimitsByContext.has(context)) {
+    const entries = Object.entries(LIMIT_OPTIONS).map(([name, options]) => [
+      name,
+      createRateLimit(context, { name, ...options }),
+    ]);
+    rateLimitsByContext.set(context, Object.fromEntries(entries));
+  }
+  return rateLimitsByContext.get(context);
+}
+
+/**
+ * Runs `attempt` under each `{ limit, key }` of `counters`, and counts only a failed guess.
+ * Points are consumed first and refunded afterwards, so that parallel guesses cannot exceed a limit.
+ */
+export async function limitFailedGuesses(counters, attempt) {
+  const refundPoints = () => Promise.all(counters.map(({ limit, key }) => limit.refund(key)));
+  for (const { limit, key } of counters) await limit.consume(key);
+  const result = await attempt().catch(async (error) => {
+    const isFailedGuess = error instanceof HttpError && FAILED_GUESS_CODES.includes(error.code);
+    if (!isFailedGuess) await refundPoints();
+    throw error;
+  });
+  await refundPoints();
+  return result;
+}

@@ -1,0 +1,25 @@
+import { HttpError } from '../http/errors.js';
+import { generateSecretKey, hashPassword, verifyPassword } from '../sessions/secrets.js';
+import { findAccountByEmail } from './accounts.js';
+import { getStaffRateLimits, limitFailedGuesses } from './rateLimits.js';
+
+// Verified for an unknown email, so that the response time does not reveal which emails have an account.
+const DUMMY_PASSWORD_HASH = await hashPassword(generateSecretKey());
+
+/** Returns the account that has `email` and `password`, or throws 401. */
+export function authenticateAccount(context, { email, password, ipAddress }) {
+  const limits = getStaffRateLimits(context);
+  // Narrowest first: attempts that one counter refuses do not consume the shared ones.
+  const counters = [
+    { limit: limits.signInByEmailAndIp, key: `${email} ${ipAddress}` },
+    { limit: limits.signInByIp, key: ipAddress },
+    { limit: limits.signInByEmail, key: email },
+  ];
+  return limitFailedGuesses(counters, async () => {
+    const account = await findAccountByEmail(context.pool, email);
+    const isCorrect = await verifyPassword(account?.password_hash ?? DUMMY_PASSWORD_HASH, password);
+    if (!account || !isCorrect)
+      throw new HttpError(401, 'incorrect_credentials', 'Incorrect email or password');
+    return account;
+  });
+}
