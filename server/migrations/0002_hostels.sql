@@ -12,9 +12,18 @@ CREATE TABLE hostels (
   emails text[] NOT NULL DEFAULT '{}',
   website text,
   reservation_url text NOT NULL,
+  offer_text text,
+  promo_code text,
+  review_url text,
   timezone text NOT NULL,
   currency text NOT NULL,
   cover_photo_url text,
+  wifi_name text,
+  wifi_password text,
+  -- Wall-clock time as HH:mm.
+  checkout_time text,
+  -- Ordered list of { title, body }.
+  guide_sections jsonb NOT NULL DEFAULT '[]',
   password_hash text NOT NULL,
   password_changed_at timestamptz NOT NULL,
   join_key text NOT NULL UNIQUE,

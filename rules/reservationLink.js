@@ -1,0 +1,28 @@
+import { parseHttpsUrl } from './httpsUrl.js';
+
+const PLACEHOLDER_PATTERN = /\{(checkin|checkout|nights)\}/g;
+// Browsers percent-encode braces in a link that is copied from the address bar.
+const TYPED_PLACEHOLDER_PATTERN = /(?:\{|%7B)(checkin|checkout|nights)(?:\}|%7D)/gi;
+const BRACED_NAME_PATTERN = /\{[\w%-]{1,30}\}/;
+
+/** parseHttpsUrl that also normalizes the known placeholders and refuses unknown ones. */
+export function parseReservationUrl(input) {
+  const { url: httpsUrl, error } = parseHttpsUrl(input);
+  if (error) return { error };
+
+  const url = httpsUrl.replace(TYPED_PLACEHOLDER_PATTERN, (match, name) => `{${name.toLowerCase()}}`);
+  const unknownPlaceholder = BRACED_NAME_PATTERN.exec(url.replace(PLACEHOLDER_PATTERN, ''))?.[0];
+  if (unknownPlaceholder) {
+    return { error: `${unknownPlaceholder} can’t be filled in. Use {checkin}, {checkout} or {nights}` };
+  }
+  return { url };
+}
+
+export function hasPlaceholders(reservationUrl) {
+  return reservationUrl.search(PLACEHOLDER_PATTERN) !== -1;
+}
+
+/** `extension` is the `{ checkin, checkout, nights }` of planExtension. */
+export function fillPlaceholders(reservationUrl, extension) {
+  return reservationUrl.replace(PLACEHOLDER_PATTERN, (match, name) => extension[name]);
+}
