@@ -23,6 +23,7 @@ CREATE TABLE memberships (
 );
 CREATE INDEX ON memberships (hostel_id, device_hash);
 CREATE INDEX memberships_open ON memberships (hostel_id, access_ends_at) WHERE status <> 'ended';
+CREATE INDEX memberships_expiry ON memberships (access_ends_at) WHERE status <> 'ended';
 CREATE UNIQUE INDEX memberships_one_open_per_device ON memberships (hostel_id, device_hash) WHERE status <> 'ended';
 
 CREATE TRIGGER notify_guests AFTER INSERT OR UPDATE OR DELETE ON memberships
@@ -45,3 +46,18 @@ CREATE TABLE device_restrictions (
 
 CREATE TRIGGER notify_guests AFTER INSERT OR UPDATE OR DELETE ON device_restrictions
   FOR EACH ROW EXECUTE FUNCTION notify_change('guests', 'hostel_id');
+
+-- One row per wrong guest password. Both hashes are keyed; see server/access/clientHashes.js.
+CREATE TABLE password_failures (
+  hostel_id uuid NOT NULL REFERENCES hostels ON DELETE CASCADE,
+  device_hash text NOT NULL,
+  address_hash text NOT NULL,
+  failed_at timestamptz NOT NULL
+);
+CREATE INDEX ON password_failures (hostel_id);
+CREATE INDEX ON password_failures (failed_at);
+
+-- Substring search for the hostel drop-down. pg_trgm ships with PostgreSQL and needs no superuser.
+CREATE EXTENSION IF NOT EXISTS pg_trgm;
+CREATE INDEX hostels_search ON hostels USING gin ((name_key || ' ' || city_key) gin_trgm_ops) WHERE listed;
+CREATE INDEX hostels_name_prefix ON hostels (name_key text_pattern_ops) WHERE listed;

@@ -1,0 +1,13 @@
+import { randomUUID } from 'expo-crypto';
+import { secureStorage } from './secureStorage';
+
+const DEVICE_ID_KEY = 'bunkside.deviceId';
+
+/** Returns this device's random secret, and creates it on first use. It outlives sessions. */
+export async function getDeviceId() {
+  const storedId = await secureStorage.getItem(DEVICE_ID_KEY);
+  if (storedId) return storedId;
+  const deviceId = randomUUID();
+  await secureStorage.setItem(DEVICE_ID_KEY, deviceId);
+  return deviceId;
+}

@@ -1,0 +1,40 @@
+import { createBooleanField, createField, createSchema } from './fields.js';
+import { countCodePoints } from './text.js';
+
+export const MIN_GUEST_PASSWORD_LENGTH = 6;
+export const MAX_GUEST_PASSWORD_LENGTH = 32;
+
+/** A password that is checked against the stored hash. It has no length rule: a wrong length is a wrong guess. */
+export function createPasswordAttemptField({ required = false } = {}) {
+  return createField({
+    isValid: (value) => typeof value === 'string',
+    invalidMessage: 'The password must be text',
+    requiredMessage: required && 'Password is required',
+    parseText: (text) => text.normalize('NFKC').trim(),
+  });
+}
+
+/** A password that the owner sets. */
+export function createGuestPasswordField() {
+  return createPasswordAttemptField({ required: true })
+    .test({
+      name: 'length',
+      skipAbsent: true,
+      message: `The guest password needs ${MIN_GUEST_PASSWORD_LENGTH} to ${MAX_GUEST_PASSWORD_LENGTH} characters`,
+      test(password) {
+        const length = countCodePoints(password);
+        return length >= MIN_GUEST_PASSWORD_LENGTH && length <= MAX_GUEST_PASSWORD_LENGTH;
+      },
+    })
+    .test({
+      name: 'characters',
+      skipAbsent: true,
+      message: 'The guest password has a character that guests can’t type',
+      test: (password) => !/[\p{Cc}\p{Cs}]/u.test(password),
+    });
+}
+
+export const guestPasswordChangeSchema = createSchema({
+  password: createGuestPasswordField(),
+  signOutGuests: createBooleanField({ label: 'Sign all guests out' }),
+});
