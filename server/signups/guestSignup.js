@@ -1,0 +1,77 @@
+import { MAX_SIGNUPS_PER_ACTIVITY } from '@bunkside/rules/limits.js';
+import { isUniqueViolation } from '../database/errors.js';
+import { queryRow, runTransaction } from '../database/queries.js';
+import { requireRecord } from '../http/errors.js';
+import { lockActivitySummary } from './activitySummary.js';
+import { createConflictError } from './conflicts.js';
+import { formatSignup } from './records.js';
+import { releaseSeats } from './releaseSeats.js';
+
+// One statement, so the activity's row lock is never held across a round trip.
+// - `precheck` reads the snapshot and names the conflict. A request refused here locks and writes nothing.
+// - `guest` locks the membership, so that a stay that is ending cannot gain a seat.
+// - `seat` repeats the conditions, because PostgreSQL re-evaluates them after waiting for the row lock.
+const INSERT_GUEST_SIGNUP = {
+  name: 'insert_guest_signup',
+  text: `
+    WITH precheck AS (
+      SELECT currency,
+             CASE WHEN status = 'cancelled' THEN 'activity_cancelled'
+                  WHEN end_at <= $4 THEN 'activity_ended'
+                  WHEN EXISTS (SELECT FROM signups WHERE activity_id = $1 AND membership_id = $3)
+                    THEN 'already_signed_up'
+                  WHEN NOT signup_open THEN 'signup_closed'
+                  WHEN signup_count >= capacity THEN 'activity_full'
+                  WHEN signup_count >= ${MAX_SIGNUPS_PER_ACTIVITY} THEN 'signup_limit'
+             END AS conflict_code
+        FROM activities WHERE id = $1 AND hostel_id = $2 AND status <> 'draft'
+    ), guest AS (
+      SELECT display_name, email FROM memberships
+       WHERE id = $3 AND status = 'active' AND EXISTS (SELECT FROM precheck WHERE conflict_code IS NULL)
+         FOR SHARE
+    ), seat AS (
+      UPDATE activities SET signup_count = signup_count + 1
+       WHERE id = $1 AND EXISTS (SELECT FROM guest)
+         AND status = 'published' AND signup_open AND end_at > $4
+         AND signup_count < least(capacity, ${MAX_SIGNUPS_PER_ACTIVITY})
+      RETURNING signup_count
+    ), signup AS (
+      INSERT INTO signups (activity_id, hostel_id, membership_id, created_at, name, email, source)
+      SELECT $1, $2, $3, $4, display_name, email, 'guest' FROM seat, guest
+      RETURNING *
+    ), dequeued AS (
+      DELETE FROM waitlist_entries WHERE activity_id = $1 AND membership_id = $3 AND EXISTS (SELECT FROM seat)
+    )
+    SELECT * FROM precheck LEFT JOIN seat ON true LEFT JOIN signup ON true`,
+};
+
+export async function signUpGuest({ pool, clock }, session, activityId) {
+  const values = [activityId, session.hostelId, session.id, clock.now()];
+  const row = await queryRow(pool, INSERT_GUEST_SIGNUP, values).catch((error) => {
+    const isDuplicate = isUniqueViolation(error, 'signups_one_per_membership');
+    throw isDuplicate ? createConflictError('already_signed_up') : error;
+  });
+  requireRecord(row);
+  // No sign-up and no conflict_code: a concurrent request took the last seat after the snapshot.
+  if (row.id === null) throw createConflictError(row.conflict_code ?? 'activity_full');
+
+  const signup = formatSignup(row, { currency: row.currency, timezone: session.timezone });
+  return { ...signup, signupCount: row.signup_count };
+}
+
+export function findGuestSignup(database, activityId, membershipId) {
+  const statement = 'SELECT id FROM signups WHERE activity_id = $1 AND membership_id = $2';
+  return queryRow(database, statement, [activityId, membershipId]);
+}
+
+/** Idempotent: succeeds when the guest holds no seat. */
+export function cancelGuestSignup({ pool, clock }, session, activityId) {
+  return runTransaction(pool, async (transaction) => {
+    const activity = await lockActivitySummary(transaction, session, activityId);
+    const signup = await findGuestSignup(transaction, activityId, session.id);
+    if (!signup) return;
+    const now = clock.now();
+    if (activity.startAt <= now) throw createConflictError('activity_started');
+    await releaseSeats(transaction, { signupIds: [signup.id], reason: 'guest_cancelled', now });
+  });
+}
