@@ -4,8 +4,26 @@ export const MAX_INTERESTS = 10;
 export const MAX_DESTINATIONS = 5;
 
 export const INTERESTS = [
-  'Hiking', 'Food', 'Nightlife', 'Beaches', 'Museums', 'Live music', 'Photography', 'Surfing', 'Coffee', 'Cycling',
-  'History', 'Art', 'Yoga', 'Running', 'Climbing', 'Cooking', 'Board games', 'Dancing', 'Football', 'Languages',
+  'Hiking',
+  'Food',
+  'Nightlife',
+  'Beaches',
+  'Museums',
+  'Live music',
+  'Photography',
+  'Surfing',
+  'Coffee',
+  'Cycling',
+  'History',
+  'Art',
+  'Yoga',
+  'Running',
+  'Climbing',
+  'Cooking',
+  'Board games',
+  'Dancing',
+  'Football',
+  'Languages',
 ];
 
 /** A tag is an interest, a destination or a blocked word. Tags compare without case, accents or extra spaces. */
@@ -40,4 +58,30 @@ export function rankBySharedTags(viewer, guests) {
   return guests
     .map((guest) => ({ ...guest, shared: findSharedTags(viewer, guest) }))
     .sort((first, second) => second.shared.count - first.shared.count);
+}
+
+function formatList(items) {
+  return items.length === 1 ? items[0] : `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
+}
+
+/** Returns "You both like Hiking and Food. You’re both heading to Porto." */
+export function describeSharedTags({ interests, destinations }) {
+  const sentences = [
+    interests.length > 0 && `You both like ${formatList(interests)}.`,
+    destinations.length > 0 && `You’re both heading to ${formatList(destinations)}.`,
+  ];
+  return sentences.filter(Boolean).join(' ');
+}
+
+/** Returns the distinct interests of `guests`, most frequent first. */
+export function listInterestsByFrequency(guests) {
+  const entriesByKey = new Map();
+  for (const interest of guests.flatMap((guest) => guest.interests)) {
+    const key = foldText(interest);
+    const entry = entriesByKey.get(key) ?? { interest, count: 0 };
+    entriesByKey.set(key, { ...entry, count: entry.count + 1 });
+  }
+  return [...entriesByKey.values()]
+    .sort((first, second) => second.count - first.count)
+    .map(({ interest }) => interest);
 }

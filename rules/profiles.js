@@ -1,6 +1,12 @@
 import { createCountryField } from './countries.js';
 import { createDisplayNameField } from './displayName.js';
-import { createBooleanField, createEmailField, createListField, createSchema, createTextField } from './fields.js';
+import {
+  createBooleanField,
+  createEmailField,
+  createListField,
+  createSchema,
+  createTextField,
+} from './fields.js';
 import { MAX_DESTINATIONS, MAX_INTERESTS } from './interests.js';
 import { createPhotoField } from './photos.js';
 

@@ -1,4 +1,11 @@
-import { createBooleanField, createEnumField, createIdField, createListField, createNumberField, createSchema, createTextField } from './fields.js';
+import {
+  createBooleanField,
+  createEnumField,
+  createIdField,
+  createNumberField,
+  createSchema,
+  createTextField,
+} from './fields.js';
 
 export const MAX_BLOCKED_WORDS = 300;
 const MAX_MUTE_HOURS = 30 * 24;
@@ -30,10 +37,6 @@ export const muteSchema = createSchema({
   hours: createNumberField({ label: 'Hours', min: 1, max: MAX_MUTE_HOURS, integer: true, required: true }),
 });
 
-export const blockedWordsSchema = createSchema({
-  words: createListField({
-    label: 'Blocked words',
-    item: createTextField({ label: 'A word or phrase', max: 40, required: true }),
-    max: MAX_BLOCKED_WORDS,
-  }).required('Enter a word or phrase'),
+export const blockedWordSchema = createSchema({
+  word: createTextField({ label: 'A word or phrase', max: 40, required: true }),
 });

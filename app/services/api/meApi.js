@@ -7,5 +7,6 @@ export const meApi = baseApi.injectEndpoints({
       query: (data) => ({ url: '/me', method: 'PUT', data }),
       invalidatesTags: ['me', 'guests'],
     }),
+    deleteMyData: build.mutation({ query: (data) => ({ url: '/me', method: 'DELETE', data }) }),
   }),
 });

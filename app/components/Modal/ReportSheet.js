@@ -1,0 +1,42 @@
+import { reportSchema } from '@bunkside/rules/safety.js';
+import { useAppForm } from '../../hooks/useAppForm';
+import { safetyApi } from '../../services/api/safetyApi';
+import { showToast } from '../../services/toast';
+import TextField from '../form/TextField';
+import Notice from '../Notice';
+import ReasonField from '../safety/ReasonField';
+import FormSheet from './FormSheet';
+
+/** Reports a message (`messageId`) or a profile (`guestId`) to staff. For guests only. */
+export default function ReportSheet({ visible, ...props }) {
+  return visible ? <OpenReportSheet {...props} /> : null;
+}
+
+function OpenReportSheet({ messageId, guestId, onClose }) {
+  const [createReport] = safetyApi.useCreateReportMutation();
+  const form = useAppForm({
+    schema: reportSchema,
+    defaultValues: { messageId, guestId, reason: null, note: '' },
+    async onSubmit(report) {
+      await createReport(report).unwrap();
+      showToast('Thank you. Staff have your report.');
+      onClose();
+    },
+  });
+  return (
+    <FormSheet
+      visible
+      form={form}
+      title={messageId ? 'Report message' : 'Report profile'}
+      submitLabel="Send report"
+      onClose={onClose}
+    >
+      <Notice
+        icon="shield-lock-outline"
+        message="They never find out who reported them. If anyone is in danger, go to reception now."
+      />
+      <ReasonField form={form} name="reason" label="What’s wrong?" />
+      <TextField form={form} name="note" label="Anything to add? (optional)" multiline />
+    </FormSheet>
+  );
+}
