@@ -1,0 +1,75 @@
+import { formatCoordinates } from '@bunkside/rules/coordinates.js';
+import { useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/layout';
+import { useLocationField } from '../../hooks/useLocationField';
+import AppText from '../AppText';
+import Button from '../Button';
+import FieldFrame from '../form/FieldFrame';
+import TextField from '../form/TextField';
+import PinPickerSheet from '../Modal/PinPickerSheet';
+import Row from '../Row';
+import LocationSuggestions from './LocationSuggestions';
+import MapPreview from './MapPreview';
+
+/** An address with suggestions, and its pin. `onPick` receives the geocoder result that the user selects. */
+export default function LocationField({ form, label, hint, addressName, latName, lngName, onPick }) {
+  const location = useLocationField({ form, addressName, latName, lngName });
+  const { pin, searchText } = location;
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const pinStatus = searchText ? 'The pin hasn’t moved' : 'Pin set';
+
+  function handleSelectResult(result) {
+    Keyboard.dismiss();
+    location.selectResult(result);
+    onPick?.(result);
+  }
+
+  return (
+    <View style={styles.field}>
+      <TextField
+        form={form}
+        name={addressName}
+        label={label}
+        hint={hint}
+        icon="map-search-outline"
+        placeholder="Search or paste a link"
+        autoComplete="off"
+        autoCorrect={false}
+        onChangeText={location.changeAddress}
+      />
+      {searchText !== '' && (
+        <LocationSuggestions
+          text={searchText}
+          onSelectResult={handleSelectResult}
+          onSelectCoordinates={location.setPin}
+        />
+      )}
+      <FieldFrame error={location.hasPinError && 'Choose a suggestion or set the pin'}>
+        {pin && <MapPreview {...pin} />}
+        <Row>
+          <View style={styles.status}>
+            <AppText variant="small" weight="medium">
+              {pin ? pinStatus : 'No pin yet'}
+            </AppText>
+            <AppText variant="caption" color="muted">
+              {pin ? formatCoordinates(pin) : 'Directions lead to the pin'}
+            </AppText>
+          </View>
+          <Button
+            label={pin ? 'Move pin' : 'Set pin'}
+            icon="map-marker-outline"
+            variant="secondary"
+            compact
+            onPress={() => setIsPickerOpen(true)}
+          />
+        </Row>
+      </FieldFrame>
+      {isPickerOpen && (
+        <PinPickerSheet initialPin={pin} onConfirm={location.setPin} onClose={() => setIsPickerOpen(false)} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ field: { gap: SPACING.sm }, status: { flex: 1 } });
