@@ -1,12 +1,29 @@
 // Conversions that need the IANA zone database. Only the server calls them.
-import { DateTime } from 'luxon';
+import { DateTime, FixedOffsetZone, IANAZone } from 'luxon';
+import { MINUTE_MS } from './time.js';
+
+// Zones change their offset only on a quarter of an hour, and each lookup costs an Intl call.
+const OFFSET_INTERVAL_MS = 15 * MINUTE_MS;
+const MAX_CACHED_OFFSETS = 50_000;
+const offsetCache = new Map();
+
+function getOffset(epochMs, timezone) {
+  const cacheKey = `${Math.floor(epochMs / OFFSET_INTERVAL_MS)}${timezone}`;
+  let offset = offsetCache.get(cacheKey);
+  if (!offset) {
+    const minutes = Math.round(IANAZone.create(timezone).offset(epochMs));
+    offset = { minutes, text: FixedOffsetZone.instance(minutes).formatOffset(epochMs, 'short') };
+    if (offsetCache.size >= MAX_CACHED_OFFSETS) offsetCache.clear();
+    offsetCache.set(cacheKey, offset);
+  }
+  return offset;
+}
 
 /** Formats the Date `instant` as ISO 8601 with the offset of `timezone`. Returns null for null. */
 export function formatTimestamp(instant, timezone) {
   if (instant === null) return null;
-  return DateTime.fromJSDate(instant, { zone: timezone }).toFormat("yyyy-MM-dd'T'HH:mm:ssZZ", {
-    locale: 'en-US',
-  });
+  const offset = getOffset(instant.getTime(), timezone);
+  return new Date(instant.getTime() + offset.minutes * MINUTE_MS).toISOString().slice(0, 19) + offset.text;
 }
 
 export function getLocalDate(instant, timezone) {

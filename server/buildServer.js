@@ -16,6 +16,7 @@ import { registerPageRoutes } from './pages/routes.js';
 import { registerPhotoRoutes } from './photos/routes.js';
 import { registerPlaceRoutes } from './places/routes.js';
 import { registerProfileRoutes } from './profiles/routes.js';
+import { registerGateway } from './realtime/gateway.js';
 import { registerSafetyRoutes } from './safety/routes.js';
 import { registerAuthorization } from './sessions/authorization.js';
 import { registerSessionRoutes } from './sessions/routes.js';
@@ -28,6 +29,7 @@ const ROUTE_REGISTRATIONS = [
   registerActivityRoutes,
   registerBrowserApp,
   registerChatRoutes,
+  registerGateway,
   registerGeocodingRoutes,
   registerHealthRoute,
   registerHostelRoutes,

@@ -6,11 +6,11 @@ const SELECT_SESSIONS = {
     SELECT subject.*, hostels.timezone,
            (SELECT min(access_ends_at) FROM memberships
              WHERE hostel_id = subject.hostel_id AND status <> 'ended') <= $3 AS has_expired_stays
-      FROM (SELECT id, 'guest' AS role, hostel_id, display_name AS name, session_version,
+      FROM (SELECT id, 'guest' AS role, hostel_id, display_name AS name, photo_url, session_version,
                    status, access_ends_at, device_hash
               FROM memberships WHERE id = ANY($1)
             UNION ALL
-            SELECT id, role, hostel_id, name, session_version, NULL, NULL, NULL
+            SELECT id, role, hostel_id, name, photo_url, session_version, NULL, NULL, NULL
               FROM users LEFT JOIN staff_members ON user_id = id WHERE id = ANY($2)) subject
       LEFT JOIN hostels ON hostels.id = subject.hostel_id`,
 };
@@ -30,6 +30,7 @@ function buildSession(claims, row, now) {
     role: row.role ?? 'staff',
     hostelId: row.hostel_id,
     name: row.name,
+    photoUrl: row.photo_url,
     timezone: row.timezone,
     sessionVersion: row.session_version,
     accessEndsAt: row.access_ends_at,

@@ -27,6 +27,7 @@ export function createTokenService({ settings, clock }) {
 
     /** Returns the claims of `token`, or null when it is malformed, forged or expired. */
     verify(token) {
+      if (typeof token !== 'string') return null;
       try {
         const claims = verifySignature(token);
         return claims.exp <= getEpochSeconds() ? null : claims;

@@ -1,0 +1,47 @@
+import { encodeFrame } from './Connection.js';
+
+// A burst of changes, such as a rush of sign-ups, causes one refetch per client.
+const COALESCE_DELAY_MS = 100;
+const MEMBER_TOPICS = ['me', 'hostel', 'activities', 'places', 'guests'];
+const STAFF_TOPICS = ['signups', 'staff', 'reports'];
+export const ALL_TOPICS = [...MEMBER_TOPICS, ...STAFF_TOPICS];
+
+function mayReceiveTopic({ kind }, topic) {
+  if (kind === 'waitingGuest') return topic === 'me';
+  return kind !== 'guest' || MEMBER_TOPICS.includes(topic);
+}
+
+/** In `recipientsByTopic`, a null recipient stands for everyone. */
+function sendChanges(room, recipientsByTopic) {
+  const changes = [...recipientsByTopic].map(([topic, recipientIds]) => ({
+    topic,
+    recipientIds,
+    frame: encodeFrame({ type: 'changed', topic }),
+  }));
+  for (const connection of room.connections) {
+    const { session } = connection;
+    if (!session) continue;
+    const ownChanges = changes.filter(
+      ({ topic, recipientIds }) =>
+        mayReceiveTopic(session, topic) && (recipientIds.has(null) || recipientIds.has(session.id)),
+    );
+    connection.sendEncodedFrames(ownChanges.map(({ frame }) => frame));
+  }
+}
+
+/** Returns a function that tells a room's clients to reload a topic. */
+export function createChangeFanout() {
+  const pendingChanges = new Map();
+
+  function flushChanges() {
+    pendingChanges.forEach((recipientsByTopic, room) => sendChanges(room, recipientsByTopic));
+    pendingChanges.clear();
+  }
+
+  return function announceChange(room, { topic, recipientId = null }) {
+    if (pendingChanges.size === 0) setTimeout(flushChanges, COALESCE_DELAY_MS);
+    const recipientsByTopic = pendingChanges.get(room) ?? new Map();
+    recipientsByTopic.set(topic, (recipientsByTopic.get(topic) ?? new Set()).add(recipientId));
+    pendingChanges.set(room, recipientsByTopic);
+  };
+}
