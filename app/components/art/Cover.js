@@ -1,14 +1,31 @@
-import { StyleSheet } from 'react-native';
-import Gradient from '../Gradient';
+import { Image } from 'expo-image';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { createThemedStyles } from '../../hooks/useTheme';
 import Photo from '../Photo';
+import { pickCoverDrawing } from './coverDrawings';
 
-/** Shows the photo at `url` over a drawing chosen from `title`, which remains when there is no photo or network. */
-export default function Cover({ url, size, label, style }) {
+/** Shows the photo at `url`, or a drawing chosen from `title` when there is no photo or it fails to load. */
+export default function Cover({ url, title = '', size, label, style }) {
+  const styles = useStyles();
+  const [failedUrl, setFailedUrl] = useState(null);
   return (
-    <Gradient style={[styles.cover, style]}>
-      {Boolean(url) && <Photo url={url} size={size} label={label} style={StyleSheet.absoluteFill} />}
-    </Gradient>
+    <View style={[styles.cover, style]}>
+      {url && url !== failedUrl ? (
+        <Photo
+          url={url}
+          size={size}
+          label={label}
+          style={StyleSheet.absoluteFill}
+          onError={() => setFailedUrl(url)}
+        />
+      ) : (
+        <Image source={pickCoverDrawing(title)} accessibilityLabel="" style={StyleSheet.absoluteFill} />
+      )}
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ cover: { overflow: 'hidden' } });
+const useStyles = createThemedStyles((colors) => ({
+  cover: { overflow: 'hidden', backgroundColor: colors.mutedTint },
+}));
