@@ -16,16 +16,19 @@ export default function Header({
   isTab = false,
   hideBack = false,
   isOverlapped = false,
+  backdrop,
+  extraHeight = 0,
   updatedAt,
 }) {
   const insets = useSafeAreaInsets();
   const verticalPadding = isTab ? SPACING.xl : SPACING.lg;
   const padding = {
     paddingTop: insets.top + verticalPadding,
-    paddingBottom: verticalPadding + (isOverlapped ? HEADER_OVERLAP : 0),
+    paddingBottom: verticalPadding + extraHeight + (isOverlapped ? HEADER_OVERLAP : 0),
   };
   return (
     <Gradient style={[styles.header, padding]}>
+      {backdrop && <View style={StyleSheet.absoluteFill}>{backdrop}</View>}
       <Row style={styles.titleRow}>
         {!isTab && !hideBack && <BackButton style={styles.back} />}
         <View style={styles.titles}>
@@ -57,6 +60,7 @@ export default function Header({
 
 const styles = StyleSheet.create({
   header: {
+    overflow: 'hidden',
     gap: SPACING.md,
     paddingHorizontal: SPACING.xl,
     borderBottomLeftRadius: RADIUS.panel,

@@ -1,10 +1,11 @@
 import { createListenerMiddleware } from '@reduxjs/toolkit';
 import { baseApi } from '../services/api/baseApi';
 import { meApi } from '../services/api/meApi';
+import { showToast } from '../services/toast';
 import { deleteStoredCache } from './cachePersistence';
 import { selectIsOffline } from './networkSlice';
 import { storeSession } from './sessionPersistence';
-import { selectCacheOwner, selectSession, setStayStatus } from './sessionSlice';
+import { applyAccessError, selectCacheOwner, selectSession, setStayStatus } from './sessionSlice';
 
 /** Returns the middleware that runs the side effects of session and network changes. */
 export function createListeners() {
@@ -30,6 +31,12 @@ export function createListeners() {
     effect({ payload: me }, { dispatch, getState }) {
       const { id, kind } = selectSession(getState());
       if (kind === 'waitingGuest' && me.id === id) dispatch(setStayStatus(me.status));
+    },
+  });
+  startListening({
+    actionCreator: applyAccessError,
+    effect(action, { getOriginalState, getState }) {
+      if (getOriginalState().session.token && !getState().session.token) showToast('You’ve been signed out');
     },
   });
   return middleware;

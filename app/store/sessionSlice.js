@@ -14,9 +14,13 @@ export const sessionSlice = createSlice({
     setStayStatus(state, { payload }) {
       state.stayStatus = payload;
     },
+    /** While true, access errors are ignored: a request in flight invalidates the token and returns a new one. */
+    setTokenRotating(state, { payload }) {
+      state.isTokenRotating = payload;
+    },
     /** Applies an error `code` from HTTP or the socket, unless `token` has been replaced since it was sent. */
     applyAccessError(state, { payload: { code, token } }) {
-      if (token !== state.token) return state;
+      if (token !== state.token || state.isTokenRotating) return state;
       if (code === 'session_ended') return SIGNED_OUT_STATE;
       if (code === 'stay_ended') return { token, stayStatus: 'ended' };
       if (code === 'approval_pending') return { token, stayStatus: 'waiting' };
@@ -25,7 +29,8 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { startSession, endSession, setStayStatus, applyAccessError } = sessionSlice.actions;
+export const { startSession, endSession, setStayStatus, setTokenRotating, applyAccessError } =
+  sessionSlice.actions;
 
 function getSessionKind({ role, hostelId }, stayStatus) {
   if (!role) return 'signedOut';

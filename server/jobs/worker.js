@@ -1,21 +1,26 @@
 import { Logger, run } from 'graphile-worker';
 import { endAllExpiredStays } from '../access/endStay.js';
+import { deleteOldPasswordFailures } from '../access/passwordCheck.js';
 import { sendQueuedMail } from '../mail/mailQueue.js';
 import { deleteAbandonedPhotos } from '../photos/cleanup.js';
 import { eraseOldStays } from '../profiles/erasure.js';
 import { sendSignupMail } from '../signups/queuedMail.js';
+import { sendPasswordResetMail } from '../staff/passwordReset.js';
 
 /** Each task is called with `(context, payload)`. */
 const TASKS = {
   send_mail: sendQueuedMail,
+  send_password_reset: sendPasswordResetMail,
   send_signup_mail: sendSignupMail,
   end_expired_stays: endAllExpiredStays,
+  delete_old_password_failures: deleteOldPasswordFailures,
   erase_old_stays: eraseOldStays,
   delete_abandoned_photos: deleteAbandonedPhotos,
 };
 
 const CRONTAB = `
 * * * * * end_expired_stays ?max=1
+*/10 * * * * delete_old_password_failures ?max=1
 17 * * * * erase_old_stays ?max=1
 47 * * * * delete_abandoned_photos ?max=1
 `;
