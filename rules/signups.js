@@ -56,10 +56,6 @@ export function hasPayment(signup) {
   return signup.paid && !isZeroAmount(signup.amountPaid);
 }
 
-export function needsConfirmation(signup) {
-  return signup.email !== null && signup.confirmationSentAt === null;
-}
-
 export function sumPayments(signups, currency) {
   const amounts = signups.filter((signup) => signup.paid).map((signup) => signup.amountPaid);
   return sumAmounts(amounts, currency);

@@ -1,0 +1,50 @@
+import { countFreeSeats, signupSchema } from '@bunkside/rules/signups.js';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { useAppForm } from '../../hooks/useAppForm';
+import { signupApi } from '../../services/api/signupApi';
+import { showToast } from '../../services/toast';
+import Notice from '../Notice';
+import SignupFields from '../signups/SignupFields';
+import { describeOverbooking } from '../signups/signupTexts';
+import FormSheet from './FormSheet';
+
+export default function AddSignupSheet({ activity, onClose }) {
+  const [addSignup] = signupApi.useAddSignupMutation();
+  const [clientId] = useState(() => randomUUID());
+  const isFull = countFreeSeats(activity) <= 0;
+  const form = useAppForm({
+    schema: signupSchema,
+    context: { currency: activity.currency },
+    defaultValues: { name: '', email: '', paid: false, amountPaid: '', note: '' },
+    async onSubmit(values) {
+      const { name, overCapacity } = await addSignup({
+        ...values,
+        activityId: activity.id,
+        clientId,
+      }).unwrap();
+      showToast(overCapacity ? `${name} added, over capacity` : `${name} added`);
+      onClose();
+    },
+  });
+
+  return (
+    <FormSheet
+      visible
+      title="Add an entry"
+      submitLabel={isFull ? 'Add anyway' : 'Add'}
+      form={form}
+      onClose={onClose}
+    >
+      {isFull && (
+        <Notice
+          tone="warning"
+          icon="alert-outline"
+          title="This activity is full"
+          message={describeOverbooking(activity)}
+        />
+      )}
+      <SignupFields form={form} activity={activity} />
+    </FormSheet>
+  );
+}

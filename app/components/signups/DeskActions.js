@@ -1,0 +1,28 @@
+import { StyleSheet } from 'react-native';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { useSendConfirmations } from '../../hooks/useSendConfirmations';
+import Button from '../Button';
+import Row from '../Row';
+
+/** The sticky bar of the Sign-ups screen. */
+export default function DeskActions({ list: { activity, signups }, onAdd }) {
+  const isOffline = useIsOffline();
+  const [sendConfirmations, isSending] = useSendConfirmations(activity.id);
+  const isReadOnly = isOffline || activity.status === 'cancelled';
+  return (
+    <Row>
+      <Button
+        compact
+        label="Send confirmations"
+        variant="secondary"
+        busy={isSending}
+        disabled={isReadOnly || signups.length === 0}
+        onPress={sendConfirmations}
+        style={styles.button}
+      />
+      <Button compact label="Add entry" disabled={isReadOnly} onPress={onAdd} style={styles.button} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ button: { flexGrow: 1, flexShrink: 1, minHeight: 52 } });

@@ -1,0 +1,74 @@
+import { formatMoney } from '@bunkside/rules/money.js';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../constants/layout';
+import { useAction } from '../../hooks/useAction';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { signupApi } from '../../services/api/signupApi';
+import AppText from '../AppText';
+import Button from '../Button';
+import Card from '../Card';
+import ListRow from '../ListRow';
+import Row from '../Row';
+import { getSignerName } from './signupTexts';
+
+const REASON_LABELS = {
+  guest_cancelled: 'Cancelled their seat',
+  stay_ended: 'Left the hostel',
+  removed: 'Removed by staff',
+  activity_cancelled: 'Activity cancelled',
+};
+
+const APPEARANCES_BY_STATUS = {
+  due: { icon: 'cash-clock', tone: 'warning' },
+  refunded: { icon: 'cash-refund', tone: 'muted' },
+  kept: { icon: 'cash-check', tone: 'primary' },
+};
+
+const SETTLE_ACTIONS = [
+  { label: 'Kept', status: 'kept', variant: 'secondary' },
+  { label: 'Refunded', status: 'refunded', variant: 'primary' },
+];
+const UNDO_ACTIONS = [{ label: 'Undo', status: 'due', variant: 'text' }];
+
+export default function RefundCard({ refund, currency }) {
+  const isOffline = useIsOffline();
+  const [updateRefund] = signupApi.useUpdateRefundMutation();
+  const [setStatus, isSaving] = useAction((status) => updateRefund({ id: refund.id, status }).unwrap());
+  const { icon, tone } = APPEARANCES_BY_STATUS[refund.status];
+  const actions = refund.status === 'due' ? SETTLE_ACTIONS : UNDO_ACTIONS;
+  const name = getSignerName(refund);
+
+  return (
+    <Card padded={false} role="group" aria-label={`Refund for ${name}`}>
+      <ListRow
+        icon={icon}
+        tone={tone}
+        label={REASON_LABELS[refund.reason]}
+        title={name}
+        subtitle={[refund.email, refund.note].filter(Boolean).join('\n')}
+      />
+      <Row wrap style={styles.footer}>
+        <AppText weight="bold" color={tone} style={styles.amount}>
+          {formatMoney(refund.amount, currency)} {refund.status}
+        </AppText>
+        <Row>
+          {actions.map(({ label, status, variant }) => (
+            <Button
+              key={status}
+              compact
+              label={label}
+              variant={variant}
+              disabled={isOffline || isSaving}
+              onPress={() => setStatus(status)}
+            />
+          ))}
+        </Row>
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { justifyContent: 'flex-end', paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  amount: { flexGrow: 1 },
+});

@@ -1,0 +1,76 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/layout';
+import EmptyState from '../EmptyState';
+import Section from '../Section';
+import { buildFilters, buildListItems, countRecords } from './listItems';
+import RefundCard from './RefundCard';
+import SignupCard from './SignupCard';
+import SignupListHeader from './SignupListHeader';
+import WaitlistCard from './WaitlistCard';
+
+function ListItem({ item, activity, now, onEdit }) {
+  if (item.type === 'heading') return <Section title={item.title} />;
+  if (item.type === 'refund') return <RefundCard refund={item.record} currency={activity.currency} />;
+  if (item.type === 'waitlist') return <WaitlistCard entry={item.record} activity={activity} />;
+  return <SignupCard signup={item.record} activity={activity} now={now} onEdit={onEdit} />;
+}
+
+function EmptyList({ hasRecords, filter }) {
+  if (!hasRecords) {
+    return (
+      <EmptyState
+        icon="clipboard-account-outline"
+        title="No sign-ups yet"
+        message="Guests appear here as they sign up, or you can add them yourself."
+      />
+    );
+  }
+  if (countRecords(filter) === 0) return <EmptyState icon="check-all" title={filter.emptyTitle} />;
+  return (
+    <EmptyState icon="magnify" tone="muted" title="No matches" message="Try another spelling or filter." />
+  );
+}
+
+export default function SignupList({ list, now, onEdit }) {
+  const [query, setQuery] = useState('');
+  const [filterLabel, setFilterLabel] = useState(null);
+  const filters = buildFilters(list);
+  const filter = filters.find(({ label }) => label === filterLabel) ?? filters[0];
+  const hasRecords = countRecords(list) > 0;
+
+  return (
+    <FlashList
+      data={buildListItems(list.activity, filter, query)}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.type}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        hasRecords && (
+          <SignupListHeader
+            activity={list.activity}
+            filters={filters}
+            selectedFilter={filter}
+            query={query}
+            onSelectFilter={setFilterLabel}
+            onQueryChange={setQuery}
+          />
+        )
+      }
+      ListEmptyComponent={<EmptyList hasRecords={hasRecords} filter={filter} />}
+      renderItem={({ item }) => (
+        <View style={styles.item}>
+          <ListItem item={item} activity={list.activity} now={now} onEdit={onEdit} />
+        </View>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: SPACING.lg },
+  item: { paddingHorizontal: SPACING.lg, paddingVertical: 6 },
+});

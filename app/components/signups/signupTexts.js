@@ -1,0 +1,11 @@
+import { formatCount } from '@bunkside/rules/text.js';
+
+/** A sign-up or a refund has no name once its guest has deleted their data. */
+export function getSignerName(record) {
+  return record.name ?? 'Former guest';
+}
+
+/** Describes what one more sign-up does to a full activity. */
+export function describeOverbooking({ signupCount, capacity }) {
+  return `One more makes ${signupCount + 1} people for ${formatCount(capacity, 'seat')}.`;
+}

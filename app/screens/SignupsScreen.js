@@ -1,0 +1,58 @@
+import { formatDayAndTime } from '@bunkside/rules/time.js';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import AddSignupSheet from '../components/Modal/AddSignupSheet';
+import EditSignupSheet from '../components/Modal/EditSignupSheet';
+import SignupOptionsSheet from '../components/Modal/SignupOptionsSheet';
+import QueryState from '../components/QueryState';
+import Screen from '../components/Screen';
+import DeskActions from '../components/signups/DeskActions';
+import SignupFigures from '../components/signups/SignupFigures';
+import SignupList from '../components/signups/SignupList';
+import Skeleton from '../components/Skeleton';
+import { SPACING } from '../constants/layout';
+import { useHostelNow } from '../hooks/useHostelNow';
+import { signupApi } from '../services/api/signupApi';
+
+export default function SignupsScreen({ route }) {
+  const now = useHostelNow();
+  const query = signupApi.useGetSignupsQuery(route.params.activityId);
+  const [isAdding, setIsAdding] = useState(false);
+  const [areOptionsOpen, setAreOptionsOpen] = useState(false);
+  const [editedSignup, setEditedSignup] = useState(null);
+  const list = query.error?.status === 404 ? undefined : query.currentData;
+
+  return (
+    <Screen
+      scrollable={false}
+      title="Sign-ups"
+      subtitle={list && `${formatDayAndTime(list.activity.startAt, now)} · ${list.activity.title}`}
+      actions={[
+        list && { icon: 'dots-horizontal', label: 'More options', onPress: () => setAreOptionsOpen(true) },
+      ]}
+      updatedAt={query.fulfilledTimeStamp}
+      headerCard={list && <SignupFigures list={list} />}
+      footer={list && <DeskActions list={list} onAdd={() => setIsAdding(true)} />}
+    >
+      <QueryState query={query} skeleton={<Skeleton style={styles.skeleton} />}>
+        {({ activity, signups }) => (
+          <>
+            <SignupList list={list} now={now} onEdit={setEditedSignup} />
+            {isAdding && <AddSignupSheet activity={activity} onClose={() => setIsAdding(false)} />}
+            {areOptionsOpen && <SignupOptionsSheet list={list} onClose={() => setAreOptionsOpen(false)} />}
+            {editedSignup && (
+              <EditSignupSheet
+                signup={signups.find(({ id }) => id === editedSignup.id) ?? editedSignup}
+                activity={activity}
+                now={now}
+                onClose={() => setEditedSignup(null)}
+              />
+            )}
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ skeleton: { padding: SPACING.lg } });
