@@ -1,3 +1,6 @@
+import { useSelector } from 'react-redux';
+import { selectUnreadCount } from '../store/chat/selectors';
+
 export function useUnreadCount() {
-  return 0;
+  return useSelector(selectUnreadCount);
 }
