@@ -9,6 +9,7 @@ import {
 } from './fields.js';
 import { MAX_DESTINATIONS, MAX_INTERESTS } from './interests.js';
 import { createPhotoField } from './photos.js';
+import { createStaffNameField } from './staffAccounts.js';
 
 export const interestField = createTextField({ label: 'An interest', max: 30, required: true });
 export const destinationField = createTextField({ label: 'A destination', max: 40, required: true });
@@ -24,7 +25,7 @@ export const guestProfileSchema = createSchema({
 });
 
 export const staffProfileSchema = createSchema({
-  name: createTextField({ label: 'Name', min: 2, max: 30, required: true }),
+  name: createStaffNameField(),
   photoUrl: createPhotoField(),
 });
 

@@ -1,1 +1,68 @@
-export async function eraseOldStays() {}
+import { FORMER_GUEST_NAME } from '@bunkside/rules/displayName.js';
+import { DAY_MS } from '@bunkside/rules/time.js';
+import { endStay } from '../access/endStay.js';
+import { anonymizeAuthor } from '../chat/moderation.js';
+import { queryRows, runTransaction } from '../database/queries.js';
+import { deleteUnusedPhotos } from '../photos/cleanup.js';
+import { anonymizeGuestSignups, eraseGuestSignupEmails } from '../signups/guestLifecycle.js';
+
+export const RETENTION_DAYS = 90;
+const ERASURE_BATCH_SIZE = 200;
+
+// Joining again replaces the token of the earlier stay, so this is the guest's only way to delete that stay.
+// The name or the email must match too, because the device may be a shared computer.
+const LOCK_OWN_MEMBERSHIPS = `
+  SELECT stays.id
+    FROM memberships own JOIN memberships stays USING (hostel_id, device_hash)
+   WHERE own.id = $1
+     AND (stays.id = own.id
+          OR stays.status = 'ended'
+             AND (lower(stays.display_name) = lower(own.display_name) OR stays.email = own.email)
+             AND own.erased_at IS NULL)
+     FOR UPDATE OF stays`;
+
+const ERASE_PROFILES = `
+  UPDATE memberships
+     SET display_name = $2, email = NULL, photo_url = NULL, country = NULL, interests = '{}', destinations = '{}',
+         departure_date = NULL, erased_at = $3
+   WHERE id = ANY($1)`;
+
+/** "Delete my data". Bars and mutes remain, because they are keyed by the device hash. */
+export async function deleteGuestData(context, session, { eraseMessages = false }) {
+  const now = context.clock.now();
+  const membershipIds = await runTransaction(context.pool, async (transaction) => {
+    const ids = (await queryRows(transaction, LOCK_OWN_MEMBERSHIPS, [session.id])).map(({ id }) => id);
+    for (const membershipId of ids) {
+      await endStay(transaction, { membershipId, reason: 'deleted', now });
+      await anonymizeGuestSignups(transaction, { membershipId, now });
+      await anonymizeAuthor(transaction, { authorId: membershipId, eraseMessages });
+    }
+    await transaction.query('DELETE FROM memberships WHERE id = ANY($1)', [ids]);
+    return ids;
+  });
+  for (const uploaderId of membershipIds) await deleteUnusedPhotos(context, { uploaderId });
+}
+
+async function eraseStayBatch(transaction, now) {
+  const stays = await queryRows(
+    transaction,
+    `SELECT id, photo_url FROM memberships
+      WHERE status = 'ended' AND erased_at IS NULL AND ended_at <= $1
+      LIMIT $2 FOR NO KEY UPDATE SKIP LOCKED`,
+    [new Date(now - RETENTION_DAYS * DAY_MS), ERASURE_BATCH_SIZE],
+  );
+  const membershipIds = stays.map(({ id }) => id);
+  await eraseGuestSignupEmails(transaction, { membershipIds });
+  await transaction.query(ERASE_PROFILES, [membershipIds, FORMER_GUEST_NAME, now]);
+  return stays;
+}
+
+/** Erases the email, photo and profile of every stay that ended RETENTION_DAYS ago or earlier. */
+export async function eraseOldStays(context) {
+  const now = context.clock.now();
+  let stays;
+  do {
+    stays = await runTransaction(context.pool, (transaction) => eraseStayBatch(transaction, now));
+    await deleteUnusedPhotos(context, { urls: stays.map((stay) => stay.photo_url).filter(Boolean) });
+  } while (stays.length === ERASURE_BATCH_SIZE);
+}
