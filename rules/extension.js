@@ -1,7 +1,10 @@
-import { createEnumField, createSchema } from './fields.js';
+import { createDateField, createEnumField, createSchema } from './fields.js';
+import { departureSchema } from './stays.js';
 import { addDays, addMilliseconds, countDaysBetween, getDatePart } from './time.js';
 
-export const MAX_EXTENSION_NIGHTS = 30;
+export const extensionSchema = departureSchema.shape({
+  departureDate: createDateField({ label: 'Departure date', required: true }),
+});
 
 export const linkOpenSchema = createSchema({
   link: createEnumField({ label: 'Link', values: ['reservation', 'review'], required: true }),

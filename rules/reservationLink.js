@@ -1,4 +1,7 @@
+import { planExtension } from './extension.js';
 import { parseHttpsUrl } from './httpsUrl.js';
+
+export const SAMPLE_NIGHT_COUNT = 2;
 
 const PLACEHOLDER_PATTERN = /\{(checkin|checkout|nights)\}/g;
 // Browsers percent-encode braces in a link that is copied from the address bar.
@@ -25,4 +28,12 @@ export function hasPlaceholders(reservationUrl) {
 /** `extension` is the `{ checkin, checkout, nights }` of planExtension. */
 export function fillPlaceholders(reservationUrl, extension) {
   return reservationUrl.replace(PLACEHOLDER_PATTERN, (match, name) => extension[name]);
+}
+
+/** Returns the link that staff preview and test: SAMPLE_NIGHT_COUNT nights from `today`. */
+export function buildSampleUrl(reservationUrl, today) {
+  return fillPlaceholders(
+    reservationUrl,
+    planExtension({ departureDate: null, today, nightCount: SAMPLE_NIGHT_COUNT }),
+  );
 }

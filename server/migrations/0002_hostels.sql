@@ -35,3 +35,6 @@ CREATE TABLE hostels (
 
 CREATE TRIGGER notify_hostel AFTER UPDATE ON hostels
   FOR EACH ROW EXECUTE FUNCTION notify_change('hostel', 'id');
+-- Activity times are sent with the hostel's offset.
+CREATE TRIGGER notify_activities AFTER UPDATE OF timezone ON hostels
+  FOR EACH ROW EXECUTE FUNCTION notify_change('activities', 'id');

@@ -1,0 +1,37 @@
+import { queryRow, runTransaction } from '../database/queries.js';
+import { generateSecretKey, hashPassword } from '../sessions/secrets.js';
+import { convertToColumns } from './columns.js';
+import { assertTimezoneSupported, convertConflictError } from './constraints.js';
+
+async function insertHostel(transaction, columns, ownerId) {
+  const columnNames = Object.keys(columns);
+  const parameters = columnNames.map((name, index) => `$${index + 1}`);
+  const { id } = await queryRow(
+    transaction,
+    `INSERT INTO hostels (${columnNames.join(', ')}) VALUES (${parameters.join(', ')}) RETURNING id`,
+    Object.values(columns),
+  );
+  await transaction.query(
+    "INSERT INTO staff_members (user_id, hostel_id, role, added_at) VALUES ($1, $2, 'owner', $3)",
+    [ownerId, id, columns.created_at],
+  );
+  return id;
+}
+
+/** Creates a hostel that the account of `session` owns, and returns its id. */
+export async function createHostel({ pool, clock }, session, { password, ...fields }) {
+  await assertTimezoneSupported(pool, fields.timezone);
+  const now = clock.now();
+  const columns = {
+    ...convertToColumns(fields),
+    password_hash: await hashPassword(password),
+    password_changed_at: now,
+    join_key: generateSecretKey(),
+    created_at: now,
+  };
+  try {
+    return await runTransaction(pool, (transaction) => insertHostel(transaction, columns, session.id));
+  } catch (error) {
+    throw convertConflictError(error);
+  }
+}
