@@ -1,5 +1,65 @@
+import { getDatePart } from '@bunkside/rules/time.js';
+import { useWindowDimensions } from 'react-native';
+import ContactSection from '../components/info/ContactSection';
+import EssentialsCard from '../components/info/EssentialsCard';
+import GuideSection from '../components/info/GuideSection';
+import InfoBackdrop from '../components/info/InfoBackdrop';
+import ReservationSummaryCard from '../components/info/ReservationSummaryCard';
+import SetupCard from '../components/info/SetupCard';
+import StayCard from '../components/info/StayCard';
+import QueryState from '../components/QueryState';
 import Screen from '../components/Screen';
+import Skeleton from '../components/Skeleton';
+import { useHostel } from '../hooks/useHostel';
+import { useHostelNow } from '../hooks/useHostelNow';
+import { useMe } from '../hooks/useMe';
+import { useSession } from '../hooks/useSession';
 
-export default function InfoScreen() {
-  return <Screen isTab title="Info" />;
+const MAX_BACKDROP_HEIGHT = 96;
+// The window height that the header, the stay card and the tab bar need. The backdrop gets the remainder.
+const RESERVED_HEIGHT = 600;
+
+export default function InfoScreen({ navigation }) {
+  const { isStaff, isOwner } = useSession();
+  const hostelQuery = useHostel();
+  const meQuery = useMe();
+  const now = useHostelNow();
+  const today = getDatePart(now);
+  const spareHeight = Math.max(0, useWindowDimensions().height - RESERVED_HEIGHT);
+  const backdropHeight = Math.min(spareHeight, MAX_BACKDROP_HEIGHT);
+  const { name = 'Info', city, coverPhotoUrl } = hostelQuery.data ?? {};
+  const editAction = {
+    icon: 'pencil-outline',
+    label: 'Edit hostel',
+    onPress: () => navigation.navigate('HostelEditor'),
+  };
+
+  return (
+    <Screen
+      isTab
+      title={name}
+      subtitle={city && (isStaff ? city : `Welcome to ${city}`)}
+      actions={[isStaff && editAction]}
+      backdrop={<InfoBackdrop photoUrl={coverPhotoUrl} height={backdropHeight} />}
+      extraHeight={backdropHeight}
+    >
+      <QueryState query={hostelQuery}>
+        {(hostel) => (
+          <>
+            {isOwner && <SetupCard hostel={hostel} />}
+            {isStaff ? (
+              <ReservationSummaryCard hostel={hostel} today={today} />
+            ) : (
+              <QueryState query={meQuery} skeleton={<Skeleton count={1} />}>
+                {(stay) => <StayCard hostel={hostel} stay={stay} today={today} />}
+              </QueryState>
+            )}
+            <EssentialsCard hostel={hostel} />
+            <ContactSection hostel={hostel} />
+            <GuideSection sections={hostel.guideSections} />
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
 }

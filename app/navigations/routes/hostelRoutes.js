@@ -1,4 +1,5 @@
 import { lazy } from 'react';
+import { STAFF_KINDS } from '../sessionKinds';
 
 export const HOSTEL_ROUTES = [
   {
@@ -7,5 +8,40 @@ export const HOSTEL_ROUTES = [
     title: 'Create hostel',
     kinds: ['account'],
     component: lazy(() => import('../../screens/CreateHostelScreen')),
+  },
+  {
+    name: 'HostelEditor',
+    path: 'hostel',
+    title: 'Edit hostel',
+    kinds: STAFF_KINDS,
+    component: lazy(() => import('../../screens/HostelEditorScreen')),
+  },
+  {
+    name: 'HostelDetails',
+    path: 'hostel/details',
+    title: 'Name and address',
+    kinds: STAFF_KINDS,
+    component: lazy(() => import('../../screens/HostelDetailsScreen')),
+  },
+  {
+    name: 'HostelContacts',
+    path: 'hostel/contacts',
+    title: 'Contacts',
+    kinds: STAFF_KINDS,
+    component: lazy(() => import('../../screens/HostelContactsScreen')),
+  },
+  {
+    name: 'HostelLinks',
+    path: 'hostel/links',
+    title: 'Reservations and reviews',
+    kinds: STAFF_KINDS,
+    component: lazy(() => import('../../screens/HostelLinksScreen')),
+  },
+  {
+    name: 'HostelGuide',
+    path: 'hostel/guide',
+    title: 'House guide',
+    kinds: STAFF_KINDS,
+    component: lazy(() => import('../../screens/HostelGuideScreen')),
   },
 ];

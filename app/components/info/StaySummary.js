@@ -1,0 +1,58 @@
+import { formatCount } from '@bunkside/rules/text.js';
+import { formatDate } from '@bunkside/rules/time.js';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { meApi } from '../../services/api/meApi';
+import AppText from '../AppText';
+import DepartureSheet from '../Modal/DepartureSheet';
+import Row from '../Row';
+import DateTile from './DateTile';
+
+function getTexts({ phase, remainingNightCount, lastDate }, hasDepartureDate) {
+  const dateLabel = formatDate(lastDate);
+  if (!hasDepartureDate) {
+    const headlines = { staying: 'No departure date', lastNight: 'Access ends tomorrow' };
+    return {
+      headline: headlines[phase] ?? 'Access ends today',
+      detail: `You can use Bunkside until ${dateLabel}`,
+    };
+  }
+  if (phase === 'departed') return { headline: 'Safe travels', detail: `Your departure was ${dateLabel}` };
+  return {
+    headline:
+      phase === 'lastDay' ? 'It’s your last day' : `${formatCount(remainingNightCount, 'night')} left`,
+    detail: `Leaving ${dateLabel}`,
+  };
+}
+
+/** `progress` is the result of getStayProgress. */
+export default function StaySummary({ departureDate, progress }) {
+  const [updateMe] = meApi.useUpdateMeMutation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { headline, detail } = getTexts(progress, Boolean(departureDate));
+
+  return (
+    <Row gap="md">
+      <View style={styles.texts}>
+        <AppText role="heading" aria-level={2} variant="caption" weight="semibold" color="primary">
+          Your stay
+        </AppText>
+        <AppText variant={departureDate ? 'tabTitle' : 'title'}>{headline}</AppText>
+        <AppText variant="small" color="muted">
+          {detail}
+        </AppText>
+      </View>
+      <DateTile date={departureDate} onPress={() => setIsSheetOpen(true)} />
+      <DepartureSheet
+        visible={isSheetOpen}
+        title="When do you leave?"
+        submitLabel="Save"
+        initialDate={departureDate}
+        onSubmit={(values) => updateMe(values).unwrap()}
+        onClose={() => setIsSheetOpen(false)}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ texts: { flex: 1 } });
