@@ -1,5 +1,5 @@
 import { createEmailField, createField, createSchema, createTextField } from './fields.js';
-import { createInviteCodeField, inviteRedemptionSchema } from './invites.js';
+import { createInviteCodeField } from './invites.js';
 import { countCodePoints } from './text.js';
 
 export const MIN_STAFF_PASSWORD_LENGTH = 8;
@@ -42,8 +42,6 @@ export const staffSignUpSchema = createSchema({
   password: createNewPasswordField('Password'),
   inviteCode: createInviteCodeField(),
 });
-
-export const invitedSignUpSchema = staffSignUpSchema.shape(inviteRedemptionSchema.fields);
 
 export const staffSignInSchema = createSchema({
   email: createEmailField({ required: true }),

@@ -22,18 +22,17 @@ CREATE TRIGGER notify_staff AFTER INSERT OR UPDATE OR DELETE ON staff_members
   FOR EACH ROW EXECUTE FUNCTION notify_change('staff', 'hostel_id');
 CREATE TRIGGER notify_me AFTER UPDATE ON staff_members
   FOR EACH ROW EXECUTE FUNCTION notify_change('me', 'hostel_id', 'user_id');
-CREATE TRIGGER notify_access AFTER UPDATE OR DELETE ON staff_members
-  FOR EACH ROW EXECUTE FUNCTION notify_change('access', 'hostel_id', 'user_id');
 
--- A user row has no hostel id for notify_change. A no-op update of its staff_members row fires the three
--- triggers above, so a new name reaches open screens and a new session_version closes open sockets.
+-- A user row has no hostel id for notify_change. A no-op update of its staff_members row fires the
+-- triggers above, so that a new name or photo reaches open screens.
 CREATE FUNCTION notify_user_change() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   UPDATE staff_members SET added_at = added_at WHERE user_id = NEW.id;
   RETURN NULL;
 END
 $$;
-CREATE TRIGGER notify_user AFTER UPDATE ON users FOR EACH ROW EXECUTE FUNCTION notify_user_change();
+CREATE TRIGGER notify_user AFTER UPDATE OF name, photo_url ON users
+  FOR EACH ROW EXECUTE FUNCTION notify_user_change();
 
 CREATE TABLE invites (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -1,1 +1,41 @@
-export const STAFF_ROUTES = [];
+import { lazy } from 'react';
+import { MEMBER_KINDS } from '../sessionKinds';
+
+export const STAFF_ROUTES = [
+  {
+    name: 'StaffSignIn',
+    path: 'staff-sign-in',
+    title: 'Staff sign-in',
+    kinds: ['signedOut'],
+    component: lazy(() => import('../../screens/StaffSignInScreen')),
+  },
+  {
+    name: 'StaffSignUp',
+    path: 'staff-sign-up',
+    title: 'Create your account',
+    kinds: ['signedOut'],
+    component: lazy(() => import('../../screens/StaffSignUpScreen')),
+  },
+  {
+    name: 'NewPassword',
+    path: 'reset-password',
+    title: 'New password',
+    // An emailed link opens in whichever session the browser already has.
+    kinds: ['signedOut', 'waitingGuest', 'endedGuest', 'account', ...MEMBER_KINDS],
+    component: lazy(() => import('../../screens/NewPasswordScreen')),
+  },
+  {
+    name: 'StaffManagement',
+    path: 'staff',
+    title: 'Staff',
+    kinds: ['owner'],
+    component: lazy(() => import('../../screens/StaffManagementScreen')),
+  },
+  {
+    name: 'Insights',
+    path: 'insights',
+    title: 'Insights',
+    kinds: ['owner'],
+    component: lazy(() => import('../../screens/InsightsScreen')),
+  },
+];

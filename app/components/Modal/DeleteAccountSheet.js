@@ -1,0 +1,44 @@
+import { accountDeletionSchema } from '@bunkside/rules/staffAccounts.js';
+import { useAppForm } from '../../hooks/useAppForm';
+import { useSessionMutation } from '../../hooks/useSessionMutation';
+import { meApi } from '../../services/api/meApi';
+import { showToast } from '../../services/toast';
+import TextField from '../form/TextField';
+import Notice from '../Notice';
+import FormSheet from './FormSheet';
+
+export default function DeleteAccountSheet({ onClose }) {
+  const deleteAccount = useSessionMutation(meApi.endpoints.deleteMyData);
+  const form = useAppForm({
+    schema: accountDeletionSchema,
+    defaultValues: { password: '' },
+    async onSubmit(values) {
+      await deleteAccount(values);
+      showToast('Your account has been deleted');
+    },
+  });
+  return (
+    <FormSheet
+      visible
+      title="Delete your account?"
+      form={form}
+      submitLabel="Delete my account"
+      submitVariant="danger"
+      onClose={onClose}
+    >
+      <Notice
+        tone="danger"
+        icon="alert-outline"
+        title="This can’t be undone"
+        message="Your name, email and photo are erased. Activities and places you added stay with the hostel, and your chat messages stay without your name."
+      />
+      <TextField
+        form={form}
+        name="password"
+        label="Password"
+        type="password"
+        autoComplete="current-password"
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,44 @@
+import { passwordResetSchema } from '@bunkside/rules/staffAccounts.js';
+import { useState } from 'react';
+import AuthScreen from '../components/AuthScreen';
+import Button from '../components/Button';
+import InvalidResetLink from '../components/staff/InvalidResetLink';
+import NewPasswordField from '../components/staff/NewPasswordField';
+import { getSubmitKeyProps } from '../components/staff/returnKeyProps';
+import { useAppForm } from '../hooks/useAppForm';
+import { useFragmentParameter } from '../hooks/useFragmentParameter';
+import { useSessionMutation } from '../hooks/useSessionMutation';
+import { accountApi } from '../services/api/accountApi';
+import { showToast } from '../services/toast';
+
+const formSchema = passwordResetSchema.pick(['password']);
+
+export default function NewPasswordScreen({ navigation }) {
+  const token = useFragmentParameter('token');
+  const [rejectedToken, setRejectedToken] = useState(null);
+  const resetPassword = useSessionMutation(accountApi.endpoints.resetStaffPassword);
+  const form = useAppForm({ schema: formSchema, defaultValues: { password: '' }, onSubmit: savePassword });
+
+  async function savePassword({ password }) {
+    try {
+      await resetPassword({ token, password });
+    } catch (error) {
+      if (error.code === 'invalid_reset_link') setRejectedToken(token);
+      throw error;
+    }
+    showToast('Password changed');
+    // The stack resets by itself only when the new session has another root screen than the previous one.
+    if (navigation.canGoBack()) navigation.goBack();
+  }
+
+  if (!token || token === rejectedToken) return <InvalidResetLink />;
+  return (
+    <AuthScreen
+      title="Choose a new password"
+      subtitle="You’ll be signed in here, and signed out everywhere else."
+    >
+      <NewPasswordField form={form} {...getSubmitKeyProps(form)} />
+      <Button label="Save and sign in" busy={form.isSaving} onPress={form.submit} />
+    </AuthScreen>
+  );
+}

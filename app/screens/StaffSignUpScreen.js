@@ -1,0 +1,53 @@
+import { staffSignUpSchema } from '@bunkside/rules/staffAccounts.js';
+import AuthScreen from '../components/AuthScreen';
+import Button from '../components/Button';
+import TextField from '../components/form/TextField';
+import InviteCodeField from '../components/staff/InviteCodeField';
+import NewPasswordField from '../components/staff/NewPasswordField';
+import { getNextKeyProps } from '../components/staff/returnKeyProps';
+import { useAppForm } from '../hooks/useAppForm';
+import { useFragmentParameter } from '../hooks/useFragmentParameter';
+import { useLeaveGuard } from '../hooks/useLeaveGuard';
+import { useSessionMutation } from '../hooks/useSessionMutation';
+import { accountApi } from '../services/api/accountApi';
+
+export default function StaffSignUpScreen({ navigation }) {
+  const linkedInviteCode = useFragmentParameter('invite');
+  const form = useAppForm({
+    schema: staffSignUpSchema,
+    defaultValues: { name: '', email: '', password: '', inviteCode: linkedInviteCode ?? '' },
+    onSubmit: useSessionMutation(accountApi.endpoints.signUpStaff),
+  });
+  useLeaveGuard(form.hasUnsavedChanges);
+
+  return (
+    <AuthScreen
+      compact
+      title="Create your account"
+      subtitle={linkedInviteCode ? 'You’ve been invited to join the team.' : 'For hostel owners and staff.'}
+    >
+      <TextField
+        form={form}
+        name="name"
+        label="Your name"
+        hint="Guests see it in the chat."
+        icon="account-outline"
+        autoComplete="name"
+        autoCapitalize="words"
+        {...getNextKeyProps(form, 'email')}
+      />
+      <TextField form={form} name="email" label="Email" type="email" {...getNextKeyProps(form, 'password')} />
+      <NewPasswordField form={form} label="Password" {...getNextKeyProps(form, 'inviteCode')} />
+      <InviteCodeField
+        form={form}
+        hint={linkedInviteCode ? 'Filled in from your invite.' : 'Adding your own hostel? Leave this empty.'}
+      />
+      <Button label="Create account" busy={form.isSaving} onPress={form.submit} />
+      <Button
+        label="I already have an account"
+        variant="text"
+        onPress={() => navigation.popTo('StaffSignIn')}
+      />
+    </AuthScreen>
+  );
+}
