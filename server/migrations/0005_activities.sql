@@ -2,6 +2,7 @@ CREATE TABLE activities (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   hostel_id uuid NOT NULL REFERENCES hostels ON DELETE CASCADE,
   client_id uuid,
+  -- Shared by the occurrences of a repeated activity.
   series_id uuid,
   title text NOT NULL,
   description text NOT NULL DEFAULT '',
@@ -24,6 +25,8 @@ CREATE TABLE activities (
   UNIQUE (hostel_id, client_id)
 );
 CREATE INDEX ON activities (hostel_id, end_at);
+CREATE INDEX ON activities (hostel_id, status, start_at, id);
+CREATE INDEX ON activities (series_id, start_at) WHERE series_id IS NOT NULL;
 CREATE INDEX ON activities (created_by);
 
 CREATE TRIGGER notify_activities AFTER INSERT OR UPDATE OR DELETE ON activities

@@ -1,0 +1,39 @@
+import { getCurrentStatus, hasStarted, isFull } from '@bunkside/rules/activityStates.js';
+import Badge from '../Badge';
+import Row from '../Row';
+
+const BADGES = {
+  draft: { label: 'Draft', icon: 'pencil-outline', tone: 'muted' },
+  cancelled: { label: 'Cancelled', icon: 'cancel', tone: 'danger' },
+  past: { label: 'Ended', icon: 'history', tone: 'muted' },
+  going: { label: "You're going", icon: 'check-circle', tone: 'primary' },
+  waiting: { label: 'On the waiting list', icon: 'timer-sand', tone: 'info' },
+  happeningNow: { label: 'Happening now', icon: 'access-point', tone: 'purple' },
+  lastMinute: { label: 'Last minute', icon: 'lightning-bolt', tone: 'warning' },
+  full: { label: 'Full', icon: 'account-multiple-check', tone: 'danger' },
+};
+
+function listBadges(activity, now) {
+  const status = getCurrentStatus(activity, now);
+  if (status !== 'published') return [BADGES[status]];
+  const isStarted = hasStarted(activity, now);
+  return [
+    activity.signedUp && BADGES.going,
+    activity.waitlistPosition && BADGES.waiting,
+    isStarted && BADGES.happeningNow,
+    !isStarted && activity.lastMinute && BADGES.lastMinute,
+    isFull(activity) && BADGES.full,
+  ].filter(Boolean);
+}
+
+export default function ActivityBadges({ activity, now, style }) {
+  const badges = listBadges(activity, now);
+  if (badges.length === 0) return null;
+  return (
+    <Row wrap gap="xs" style={style}>
+      {badges.map((badge) => (
+        <Badge key={badge.label} {...badge} />
+      ))}
+    </Row>
+  );
+}

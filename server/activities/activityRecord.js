@@ -1,0 +1,53 @@
+import { isLastMinute } from '@bunkside/rules/activityStates.js';
+import { formatTimestamp } from '@bunkside/rules/zonedTime.js';
+import { queryRows } from '../database/queries.js';
+
+/**
+ * The start of every activity query. $1 is the hostel id, $2 the caller's id and $3 the current time.
+ * Times are read as numbers and `photos` as JSON, because pg parses timestamps and arrays slowly.
+ */
+export const SELECT_ACTIVITIES = `
+  SELECT activities.id, series_id, title, description, to_json(photos) AS photos,
+         date_part('epoch', start_at) * 1000 AS start_ms,
+         date_part('epoch', end_at) * 1000 AS end_ms,
+         date_part('epoch', activities.created_at) * 1000 AS created_ms,
+         meeting_label, meeting_lat, meeting_lng, price, currency, capacity, signup_open, signup_count, created_by,
+         CASE WHEN status = 'published' AND end_at <= $3 THEN 'past' ELSE status END AS current_status,
+         activities.id IN (SELECT activity_id FROM signups WHERE membership_id = $2) AS signed_up,
+         CASE WHEN own_entry.id IS NOT NULL THEN
+           (SELECT count(*)::integer FROM waitlist_entries WHERE activity_id = activities.id AND id <= own_entry.id)
+         END AS waitlist_position
+    FROM activities
+    LEFT JOIN waitlist_entries own_entry ON own_entry.activity_id = activities.id AND own_entry.membership_id = $2
+   WHERE activities.hostel_id = $1`;
+
+function buildActivityRecord(row, { hostelId, timezone }) {
+  return {
+    id: row.id,
+    hostelId,
+    seriesId: row.series_id,
+    title: row.title,
+    description: row.description,
+    photos: row.photos,
+    startAt: formatTimestamp(new Date(row.start_ms), timezone),
+    endAt: formatTimestamp(new Date(row.end_ms), timezone),
+    meetingPoint: { label: row.meeting_label, lat: row.meeting_lat, lng: row.meeting_lng },
+    price: row.price,
+    currency: row.currency,
+    capacity: row.capacity,
+    signupOpen: row.signup_open,
+    status: row.current_status,
+    signupCount: row.signup_count,
+    lastMinute: isLastMinute(row.start_ms, row.created_ms),
+    signedUp: row.signed_up,
+    waitlistPosition: row.waitlist_position,
+    createdBy: row.created_by,
+    createdAt: formatTimestamp(new Date(row.created_ms), timezone),
+  };
+}
+
+/** Runs a `statement` that starts with SELECT_ACTIVITIES and returns API records. `values` start at $4. */
+export async function queryActivities(database, session, { statement, now, values = [] }) {
+  const rows = await queryRows(database, statement, [session.hostelId, session.id, now, ...values]);
+  return rows.map((row) => buildActivityRecord(row, session));
+}
