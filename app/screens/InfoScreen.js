@@ -4,6 +4,7 @@ import ContactSection from '../components/info/ContactSection';
 import EssentialsCard from '../components/info/EssentialsCard';
 import GuideSection from '../components/info/GuideSection';
 import InfoBackdrop from '../components/info/InfoBackdrop';
+import NextActivitySection from '../components/info/NextActivitySection';
 import ReservationSummaryCard from '../components/info/ReservationSummaryCard';
 import SetupCard from '../components/info/SetupCard';
 import StayCard from '../components/info/StayCard';
@@ -56,6 +57,7 @@ export default function InfoScreen({ navigation }) {
             )}
             <EssentialsCard hostel={hostel} />
             <ContactSection hostel={hostel} />
+            <NextActivitySection now={now} />
             <GuideSection sections={hostel.guideSections} />
           </>
         )}
