@@ -6,6 +6,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import AppFrame from './components/AppFrame';
+import ErrorBoundary from './components/ErrorBoundary';
 import ConfirmHost from './components/Modal/ConfirmHost';
 import SessionEffects from './components/SessionEffects';
 import { FONT_ASSETS } from './constants/typography';
@@ -35,9 +36,11 @@ export default function App() {
           <KeyboardProvider>
             <StatusBar style="light" />
             <AppFrame>
-              <ConfirmHost />
               <SessionEffects />
-              <AppStack />
+              <ErrorBoundary>
+                <ConfirmHost />
+                <AppStack />
+              </ErrorBoundary>
             </AppFrame>
           </KeyboardProvider>
         </SafeAreaProvider>

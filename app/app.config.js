@@ -1,18 +1,60 @@
 const { version } = require('./package.json');
 
 const APP_IDENTIFIER = 'app.bunkside';
-const BRAND_GREEN = '#22812C';
 
 module.exports = {
   name: 'Bunkside',
   slug: 'bunkside',
+  description: 'Your hostel’s chat, activities and local tips.',
   version,
   scheme: 'bunkside',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: APP_IDENTIFIER, config: { usesNonExemptEncryption: false } },
-  android: { package: APP_IDENTIFIER },
-  web: { output: 'single', themeColor: BRAND_GREEN },
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: APP_IDENTIFIER, buildNumber: '1', config: { usesNonExemptEncryption: false } },
+  android: {
+    package: APP_IDENTIFIER,
+    versionCode: 1,
+    // The offline cache holds chat messages and sign-up lists, which must not reach a cloud backup.
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: './assets/icon-foreground.png', backgroundColor: '#FFFFFF' },
+    // Expo's Android template requests these, and the app uses neither.
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.VIBRATE'],
+  },
+  web: { output: 'single', favicon: './assets/logo.png', themeColor: '#22812C' },
+  plugins: [
+    '@rnmapbox/maps',
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/logo.png',
+        imageWidth: 120,
+        backgroundColor: '#F8F9FA',
+        dark: { backgroundColor: '#111613' },
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission:
+          'Bunkside uses the camera when you take a photo for your profile, an activity or your hostel.',
+        photosPermission:
+          'Bunkside uses the photos that you choose for your profile, an activity or your hostel.',
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Bunkside shows where you are on your hostel’s map. Your position stays on this device.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+  ],
   experiments: { baseUrl: '/app' },
   extra: { serverUrl: process.env.BUNKSIDE_SERVER_URL, sentryDsn: process.env.BUNKSIDE_SENTRY_DSN },
 };

@@ -8,12 +8,16 @@ import { hostelApi } from '../services/api/hostelApi';
 import { meApi } from '../services/api/meApi';
 import { placeApi } from '../services/api/placeApi';
 import { sessionApi } from '../services/api/sessionApi';
+import { tagCrashReports } from '../services/crashReports';
 import { startSession } from '../store/sessionSlice';
 
 /** Runs the background work of the current session. Renders nothing. */
 export default function SessionEffects() {
   const { kind, id, hostelId } = useSession();
   useNetworkMonitor();
+  useEffect(() => {
+    tagCrashReports(hostelId);
+  }, [hostelId]);
   if (kind === 'signedOut' || kind === 'endedGuest') return null;
   return <OpenSessionEffects key={`${id}:${hostelId}`} />;
 }

@@ -3,6 +3,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { lazy, useMemo } from 'react';
 import { useSession } from '../hooks/useSession';
 import { useTheme } from '../hooks/useTheme';
+import { applyDownloadedRelease, watchForRelease } from '../services/releaseUpdates';
 import { createLinking } from './linking';
 import { STACK_ROUTES } from './routes';
 import { renderScreenLayout } from './screenLayout';
@@ -23,6 +24,11 @@ const ROOT_ROUTE_NAMES = {
 const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 const DOCUMENT_TITLE = { formatter: (options) => [options?.title, 'Bunkside'].filter(Boolean).join(' · ') };
 
+/** No form is open right after navigating to the bottom of the stack, so a reload loses nothing. */
+function applyReleaseOnRootScreen(navigationState) {
+  if (navigationState.routes.length === 1) applyDownloadedRelease();
+}
+
 export default function AppStack() {
   const { kind, isMember } = useSession();
   const { colors, scheme } = useTheme();
@@ -32,7 +38,13 @@ export default function AppStack() {
   const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.page, card: colors.card } };
 
   return (
-    <NavigationContainer linking={linking} theme={theme} documentTitle={DOCUMENT_TITLE}>
+    <NavigationContainer
+      linking={linking}
+      theme={theme}
+      documentTitle={DOCUMENT_TITLE}
+      onReady={watchForRelease}
+      onStateChange={applyReleaseOnRootScreen}
+    >
       <Stack.Navigator
         initialRouteName={rootRouteName}
         screenOptions={SCREEN_OPTIONS}

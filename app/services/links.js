@@ -14,7 +14,7 @@ function reportOpenFailure() {
  * handler: browsers block a pop-up that opens later.
  */
 export function openInAppBrowser(url) {
-  return WebBrowser.openBrowserAsync(url).catch(reportOpenFailure);
+  return WebBrowser.openBrowserAsync(url, { windowFeatures: { noopener: true } }).catch(reportOpenFailure);
 }
 
 /** Opens a `tel:` or `mailto:` URL. */

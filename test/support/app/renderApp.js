@@ -17,6 +17,7 @@ export async function renderApp({ me, path, hostel = HOSTEL, routes } = {}) {
     'GET /places': [],
     'GET /guests': [],
     'GET /messages': [],
+    'GET /messages/pinned': [],
     ...routes,
   });
   await AsyncStorage.clear();

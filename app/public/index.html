@@ -1,0 +1,51 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <title>Bunkside</title>
+    <link rel="manifest" href="/app/manifest.json" />
+    <link rel="apple-touch-icon" href="/app/icon-192.png" />
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+      }
+      body {
+        overflow: hidden;
+        overscroll-behavior: none;
+        background: #f8f9fa;
+        color-scheme: light dark;
+      }
+      #root {
+        display: flex;
+      }
+      #root:empty {
+        background: linear-gradient(135deg, #22812c, #11693f);
+      }
+      #root:empty::after {
+        content: 'Bunkside';
+        margin: auto;
+        color: white;
+        font:
+          700 28px system-ui,
+          sans-serif;
+      }
+      @media (prefers-color-scheme: dark) {
+        body,
+        #root:empty {
+          background: #111613;
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Bunkside needs JavaScript. Please turn it on in your browser’s settings.</noscript>
+    <div id="root"></div>
+  </body>
+</html>
