@@ -1,3 +1,6 @@
+import { useQueueCounts } from './useQueueCounts';
+
 export function useProfileBadgeCount() {
-  return 0;
+  const { waitingCount, reportCount } = useQueueCounts();
+  return waitingCount + reportCount;
 }

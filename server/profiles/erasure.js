@@ -4,6 +4,7 @@ import { endStay } from '../access/endStay.js';
 import { anonymizeAuthor } from '../chat/moderation.js';
 import { queryRows, runTransaction } from '../database/queries.js';
 import { deleteUnusedPhotos } from '../photos/cleanup.js';
+import { eraseReportNotes } from '../safety/reportQueue.js';
 import { anonymizeGuestSignups, eraseGuestSignupEmails } from '../signups/guestLifecycle.js';
 
 export const RETENTION_DAYS = 90;
@@ -32,6 +33,7 @@ export async function deleteGuestData(context, session, { eraseMessages = false 
   const now = context.clock.now();
   const membershipIds = await runTransaction(context.pool, async (transaction) => {
     const ids = (await queryRows(transaction, LOCK_OWN_MEMBERSHIPS, [session.id])).map(({ id }) => id);
+    await eraseReportNotes(transaction, ids);
     for (const membershipId of ids) {
       await endStay(transaction, { membershipId, reason: 'deleted', now });
       await anonymizeGuestSignups(transaction, { membershipId, now });
@@ -52,6 +54,7 @@ async function eraseStayBatch(transaction, now) {
     [new Date(now - RETENTION_DAYS * DAY_MS), ERASURE_BATCH_SIZE],
   );
   const membershipIds = stays.map(({ id }) => id);
+  await eraseReportNotes(transaction, membershipIds);
   await eraseGuestSignupEmails(transaction, { membershipIds });
   await transaction.query(ERASE_PROFILES, [membershipIds, FORMER_GUEST_NAME, now]);
   return stays;

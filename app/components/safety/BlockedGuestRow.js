@@ -1,0 +1,30 @@
+import { useAction } from '../../hooks/useAction';
+import { safetyApi } from '../../services/api/safetyApi';
+import { showToast } from '../../services/toast';
+import Avatar from '../Avatar';
+import Button from '../Button';
+import ListRow from '../ListRow';
+
+export default function BlockedGuestRow({ guest }) {
+  const [unblockGuest] = safetyApi.useUnblockGuestMutation();
+  const [handleUnblock, isUnblocking] = useAction(async () => {
+    await unblockGuest(guest.id).unwrap();
+    showToast(`${guest.displayName} is unblocked`);
+  });
+  return (
+    <ListRow
+      leading={<Avatar id={guest.id} name={guest.displayName} />}
+      title={guest.displayName}
+      trailing={
+        <Button
+          label="Unblock"
+          aria-label={`Unblock ${guest.displayName}`}
+          variant="secondary"
+          compact
+          busy={isUnblocking}
+          onPress={handleUnblock}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,76 @@
+import { StyleSheet } from 'react-native';
+import { useAction } from '../../hooks/useAction';
+import { useMuteGuest } from '../../hooks/useMuteGuest';
+import { useRemoveGuest } from '../../hooks/useRemoveGuest';
+import { safetyApi } from '../../services/api/safetyApi';
+import { confirmAction } from '../../services/confirm';
+import AppText from '../AppText';
+import Button from '../Button';
+import Row from '../Row';
+
+function confirmDismissal() {
+  return confirmAction({
+    title: 'Dismiss this report?',
+    message: 'It leaves the list, and nothing else changes.',
+    confirmLabel: 'Dismiss',
+  });
+}
+
+function confirmMessageDeletion() {
+  return confirmAction({
+    title: 'Delete this message?',
+    message: 'It disappears from the chat for everyone.',
+    confirmLabel: 'Delete',
+    destructive: true,
+  });
+}
+
+/** Each action resolves the report. All but Dismiss also delete the reported message. */
+export default function ReportActions({ report: { id: reportId, message, subject } }) {
+  const muteGuest = useMuteGuest();
+  const removeGuest = useRemoveGuest();
+  const [resolveReport] = safetyApi.useResolveReportMutation();
+  const [resolveAfter, isResolving] = useAction(async (runStep, { deleteMessage }) => {
+    if (await runStep()) await resolveReport({ reportId, deleteMessage }).unwrap();
+  });
+
+  const hasMessage = message !== null && !message.deleted;
+  const actions = [
+    { label: 'Dismiss', variant: 'secondary', runStep: confirmDismissal, deleteMessage: false },
+    subject.isCurrentGuest && { label: 'Mute', variant: 'secondary', runStep: () => muteGuest(subject) },
+    hasMessage && { label: 'Delete message', variant: 'danger', runStep: confirmMessageDeletion },
+    subject.isCurrentGuest && {
+      label: 'Remove guest',
+      variant: 'danger',
+      runStep: () => removeGuest(subject),
+    },
+  ].filter(Boolean);
+
+  return (
+    <>
+      <Row wrap style={styles.row}>
+        {actions.map(({ label, variant, runStep, deleteMessage = hasMessage }) => (
+          <Button
+            key={label}
+            label={label}
+            variant={variant}
+            compact
+            disabled={isResolving}
+            style={styles.button}
+            onPress={() => resolveAfter(runStep, { deleteMessage })}
+          />
+        ))}
+      </Row>
+      {hasMessage && subject.isCurrentGuest && (
+        <AppText variant="caption" color="muted" centered>
+          Mute and Remove also delete the message.
+        </AppText>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'stretch' },
+  button: { flexGrow: 1, flexBasis: '40%' },
+});

@@ -1,0 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
+import { meApi } from '../services/api/meApi';
+import { showToast } from '../services/toast';
+import { useAppForm } from './useAppForm';
+import { useLeaveGuard } from './useLeaveGuard';
+
+/** Returns the form of the profile editor. It saves the changed fields of `schema` and goes back. */
+export function useProfileForm({ schema, defaultValues }) {
+  const navigation = useNavigation();
+  const [updateMe] = meApi.useUpdateMeMutation();
+  const form = useAppForm({
+    schema,
+    defaultValues,
+    async onSubmit(values) {
+      const changedNames = Object.keys(schema.fields).filter((name) => form.getFieldState(name).isDirty);
+      await updateMe(Object.fromEntries(changedNames.map((name) => [name, values[name]]))).unwrap();
+      showToast('Profile saved');
+      navigation.goBack();
+    },
+  });
+  useLeaveGuard(form.hasUnsavedChanges);
+  return form;
+}
