@@ -1,5 +1,5 @@
 import { passwordResetSchema } from '@bunkside/rules/staffAccounts.js';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import AuthScreen from '../components/AuthScreen';
 import Button from '../components/Button';
 import InvalidResetLink from '../components/staff/InvalidResetLink';
@@ -7,6 +7,7 @@ import NewPasswordField from '../components/staff/NewPasswordField';
 import { getSubmitKeyProps } from '../components/staff/returnKeyProps';
 import { useAppForm } from '../hooks/useAppForm';
 import { useFragmentParameter } from '../hooks/useFragmentParameter';
+import { useSession } from '../hooks/useSession';
 import { useSessionMutation } from '../hooks/useSessionMutation';
 import { accountApi } from '../services/api/accountApi';
 import { showToast } from '../services/toast';
@@ -14,8 +15,10 @@ import { showToast } from '../services/toast';
 const formSchema = passwordResetSchema.pick(['password']);
 
 export default function NewPasswordScreen({ navigation }) {
+  const { isMember } = useSession();
   const token = useFragmentParameter('token');
   const [rejectedToken, setRejectedToken] = useState(null);
+  const [isPasswordSaved, setIsPasswordSaved] = useState(false);
   const resetPassword = useSessionMutation(accountApi.endpoints.resetStaffPassword);
   const form = useAppForm({ schema: formSchema, defaultValues: { password: '' }, onSubmit: savePassword });
 
@@ -27,9 +30,13 @@ export default function NewPasswordScreen({ navigation }) {
       throw error;
     }
     showToast('Password changed');
-    // The stack resets by itself only when the new session has another root screen than the previous one.
-    if (navigation.canGoBack()) navigation.goBack();
+    setIsPasswordSaved(true);
   }
+
+  // An effect, because the stack has the new session's screens only after the next render.
+  useEffect(() => {
+    if (isPasswordSaved) navigation.reset({ routes: [{ name: isMember ? 'Home' : 'CreateHostel' }] });
+  }, [isPasswordSaved, isMember, navigation]);
 
   if (!token || token === rejectedToken) return <InvalidResetLink />;
   return (

@@ -1,6 +1,6 @@
-import { HttpError } from '../http/errors.js';
 import { generateSecretKey, hashPassword, verifyPassword } from '../sessions/secrets.js';
 import { findAccountByEmail } from './accounts.js';
+import { createFieldError } from './errors.js';
 import { getStaffRateLimits, limitFailedGuesses } from './rateLimits.js';
 
 // Verified for an unknown email, so that the response time does not reveal which emails have an account.
@@ -18,8 +18,7 @@ export function authenticateAccount(context, { email, password, ipAddress }) {
   return limitFailedGuesses(counters, async () => {
     const account = await findAccountByEmail(context.pool, email);
     const isCorrect = await verifyPassword(account?.password_hash ?? DUMMY_PASSWORD_HASH, password);
-    if (!account || !isCorrect)
-      throw new HttpError(401, 'incorrect_credentials', 'Incorrect email or password');
-    return account;
+    if (account && isCorrect) return account;
+    throw createFieldError(401, 'incorrect_credentials', 'password', 'Incorrect email or password');
   });
 }

@@ -149,7 +149,7 @@ test('an owner transfers the hostel before deleting their account', async ({ ser
   await expect(page).toHaveURL(/\/app\/profile$/);
   await getButton(page, 'Delete my account').click();
   await getField(page, 'Password').fill(STAFF_PASSWORD);
-  await getButton(page.getByRole('dialog'), 'Delete my account').click();
+  await getButton(page, 'Delete for good').click();
   await expectSignedOut(page);
   expect((await signInStaff(server, hostel.owner.row.email)).status).toBe(401);
 });

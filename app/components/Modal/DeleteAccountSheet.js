@@ -22,7 +22,7 @@ export default function DeleteAccountSheet({ onClose }) {
       visible
       title="Delete your account?"
       form={form}
-      submitLabel="Delete my account"
+      submitLabel="Delete for good"
       submitVariant="danger"
       onClose={onClose}
     >

@@ -20,7 +20,7 @@ export default function AccountRows() {
     const isConfirmed = await confirmAction({
       title: 'Sign out?',
       message: 'You’ll need your email and password to sign back in on this device.',
-      confirmLabel: 'Sign out',
+      confirmLabel: 'Yes, sign out',
     });
     if (isConfirmed) dispatch(endSession());
   }

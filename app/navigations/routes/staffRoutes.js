@@ -20,8 +20,9 @@ export const STAFF_ROUTES = [
     name: 'NewPassword',
     path: 'reset-password',
     title: 'New password',
-    // An emailed link opens in whichever session the browser already has.
+    // An emailed link opens in whichever session the browser has, even one that then proves to have ended.
     kinds: ['signedOut', 'waitingGuest', 'endedGuest', 'account', ...MEMBER_KINDS],
+    survivesSessionChange: true,
     component: lazy(() => import('../../screens/NewPasswordScreen')),
   },
   {
