@@ -1,8 +1,14 @@
 import { createBooleanField, createField, createSchema } from './fields.js';
 import { countCodePoints } from './text.js';
+import { DAY_MS } from './time.js';
 
 export const MIN_GUEST_PASSWORD_LENGTH = 6;
 export const MAX_GUEST_PASSWORD_LENGTH = 32;
+const OLD_PASSWORD_AGE_MS = 30 * DAY_MS;
+
+export function isGuestPasswordOld(ageMs) {
+  return ageMs >= OLD_PASSWORD_AGE_MS;
+}
 
 /** A password that is checked against the stored hash. It has no length rule: a wrong length is a wrong guess. */
 export function createPasswordAttemptField({ required = false } = {}) {

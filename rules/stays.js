@@ -4,17 +4,19 @@ import { createPasswordAttemptField } from './guestPassword.js';
 import { addDays } from './time.js';
 
 export const DEFAULT_STAY_DAYS = 14;
-export const MAX_GUEST_NIGHTS = 30;
+const MAX_GUEST_NIGHTS = 30;
 const ACCESS_DAYS_AFTER_DEPARTURE = 2;
 
-export const departureSchema = createSchema({
-  departureDate: createDateField({ label: 'Departure date' }),
-  password: createPasswordAttemptField(),
-});
+export const departureSchema = createSchema({ departureDate: createDateField({ label: 'Departure date' }) });
+export const ownDepartureSchema = departureSchema.shape({ password: createPasswordAttemptField() });
 
 /** Access ends at 00:00, hostel time, on the returned date. */
 export function getAccessEndDate(departureDate) {
   return addDays(departureDate, ACCESS_DAYS_AFTER_DEPARTURE);
+}
+
+export function hasAccessEnded(departureDate, today) {
+  return Boolean(departureDate) && getAccessEndDate(departureDate) <= today;
 }
 
 /** `verifiedDate` is when the guest last gave the password or the QR key. */

@@ -30,8 +30,6 @@ CREATE TRIGGER notify_guests AFTER INSERT OR UPDATE OR DELETE ON memberships
   FOR EACH ROW EXECUTE FUNCTION notify_change('guests', 'hostel_id');
 CREATE TRIGGER notify_me AFTER UPDATE ON memberships
   FOR EACH ROW EXECUTE FUNCTION notify_change('me', 'hostel_id', 'id');
-CREATE TRIGGER notify_access AFTER UPDATE OR DELETE ON memberships
-  FOR EACH ROW EXECUTE FUNCTION notify_change('access', 'hostel_id', 'id');
 
 -- Keyed by device, not by membership, so that a restriction outlives "Delete my data".
 CREATE TABLE device_restrictions (

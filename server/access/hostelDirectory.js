@@ -1,0 +1,46 @@
+// What a caller without a session may learn about a hostel.
+import { foldText } from '@bunkside/rules/text.js';
+import { queryRow, queryRows } from '../database/queries.js';
+import { HttpError } from '../http/errors.js';
+
+const PUBLIC_COLUMNS = 'id, name, city, address';
+const MAX_SEARCH_RESULTS = 20;
+
+function escapeLikePattern(text) {
+  return text.replace(/[\\%_]/g, '\\$&');
+}
+
+/** Returns listed hostels whose name or city contains every word of `query`; name prefixes come first. */
+export function searchHostels(database, query) {
+  const pattern = escapeLikePattern(foldText(query));
+  const wordPatterns = pattern.split(' ').map((word) => `%${word}%`);
+  // One condition per word, because the trigram index does not serve LIKE ALL (array).
+  const wordConditions = wordPatterns.map((_, index) => `name_key || ' ' || city_key LIKE $${index + 2}`);
+  const buildSelect = (conditions) =>
+    `(SELECT ${PUBLIC_COLUMNS} FROM hostels WHERE listed AND ${conditions.join(' AND ')}
+       ORDER BY name_key, city_key LIMIT ${MAX_SEARCH_RESULTS})`;
+  return queryRows(
+    database,
+    `${buildSelect(['name_key LIKE $1'])}
+     UNION ALL
+     ${buildSelect(['name_key NOT LIKE $1', ...wordConditions])}
+     LIMIT ${MAX_SEARCH_RESULTS}`,
+    [`${pattern}%`, ...wordPatterns],
+  );
+}
+
+export function createInvalidJoinKeyError() {
+  return new HttpError(
+    404,
+    'invalid_join_key',
+    'This QR code no longer works. Ask reception for the new one, or for the hostel password.',
+  );
+}
+
+export async function findHostelByJoinKey(database, joinKey) {
+  const hostel = await queryRow(database, `SELECT ${PUBLIC_COLUMNS} FROM hostels WHERE join_key = $1`, [
+    joinKey,
+  ]);
+  if (!hostel) throw createInvalidJoinKeyError();
+  return hostel;
+}
