@@ -1,5 +1,46 @@
-import Screen from '../components/Screen';
+import { useDispatch } from 'react-redux';
+import HeroScreen from '../components/access/HeroScreen';
+import Button from '../components/Button';
+import Notice from '../components/Notice';
+import { useAction } from '../hooks/useAction';
+import { meApi } from '../services/api/meApi';
+import { confirmAction } from '../services/confirm';
+import { endSession } from '../store/sessionSlice';
+
+// The socket reports the approval. Polling covers networks that block WebSockets.
+const POLLING_INTERVAL_MS = 20_000;
 
 export default function WaitingScreen() {
-  return <Screen isTab title="Waiting" />;
+  const dispatch = useDispatch();
+  const { data: me } = meApi.useGetMeQuery(undefined, { pollingInterval: POLLING_INTERVAL_MS });
+  const [deleteMyData] = meApi.useDeleteMyDataMutation();
+  const [withdrawRequest, isWithdrawing] = useAction(async () => {
+    const isConfirmed = await confirmAction({
+      title: 'Stop waiting?',
+      message: 'We’ll delete the details you gave. You can ask to join again at any time.',
+      confirmLabel: 'Withdraw my request',
+      cancelLabel: 'Keep waiting',
+      destructive: true,
+    });
+    if (!isConfirmed) return;
+    await deleteMyData({}).unwrap();
+    dispatch(endSession());
+  });
+
+  return (
+    <HeroScreen
+      title="Waiting for reception"
+      message={`${me?.hostelName ?? 'Your hostel'} checks each new guest. You’ll go straight in as soon as they say yes.`}
+    >
+      {me && (
+        <Notice
+          tone="primary"
+          icon="room-service-outline"
+          title="Your request is at the desk"
+          message={`In a hurry? Tell reception that you joined as ${me.displayName}.`}
+        />
+      )}
+      <Button label="Stop waiting" variant="text" disabled={isWithdrawing} onPress={withdrawRequest} />
+    </HeroScreen>
+  );
 }

@@ -1,0 +1,46 @@
+import {
+  guestPasswordChangeSchema,
+  MAX_GUEST_PASSWORD_LENGTH,
+  MIN_GUEST_PASSWORD_LENGTH,
+} from '@bunkside/rules/guestPassword.js';
+import { useAppForm } from '../../hooks/useAppForm';
+import { accessApi } from '../../services/api/accessApi';
+import { showToast } from '../../services/toast';
+import TextField from '../form/TextField';
+import ToggleField from '../form/ToggleField';
+import Notice from '../Notice';
+import FormSheet from './FormSheet';
+
+export default function GuestPasswordSheet({ hostelId, onClose }) {
+  const [changeGuestPassword] = accessApi.useChangeGuestPasswordMutation();
+  const form = useAppForm({
+    schema: guestPasswordChangeSchema,
+    defaultValues: { password: '', signOutGuests: false },
+    async onSubmit(values) {
+      await changeGuestPassword({ hostelId, ...values }).unwrap();
+      showToast('Password changed. Print a new poster.');
+      onClose();
+    },
+  });
+
+  return (
+    <FormSheet visible title="Guest password" form={form} submitLabel="Change password" onClose={onClose}>
+      <TextField
+        form={form}
+        name="password"
+        label="New guest password"
+        hint={`${MIN_GUEST_PASSWORD_LENGTH} to ${MAX_GUEST_PASSWORD_LENGTH} characters; capitals count. Note it down, as we can’t show it again.`}
+        type="verbatim"
+        icon="lock-outline"
+        autoComplete="off"
+      />
+      <ToggleField
+        form={form}
+        name="signOutGuests"
+        label="Sign all guests out"
+        hint="They get their profile and sign-ups back with the new password. Otherwise, current guests stay in."
+      />
+      <Notice icon="qrcode" message="The QR code changes too, so you’ll need a new poster." />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,68 @@
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { RADIUS, SPACING } from '../../constants/layout';
+import { createThemedStyles } from '../../hooks/useTheme';
+import AppText from '../AppText';
+import Logo from '../art/Logo';
+import WelcomePicture from '../art/WelcomePicture';
+import Entrance from '../Entrance';
+import Gradient from '../Gradient';
+import OfflineBanner from '../OfflineBanner';
+import Row from '../Row';
+import StatusBarBackdrop from '../StatusBarBackdrop';
+
+/** The frame of the screens outside a stay: the picture takes the height that the panel leaves. */
+export default function HeroScreen({ title, message, children }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={styles.screen}>
+      <ScrollView bounces={false} contentContainerStyle={styles.content}>
+        <Gradient style={[styles.hero, { paddingTop: insets.top + SPACING.xl }]}>
+          <Row gap="md">
+            <View aria-hidden style={styles.logoDisc}>
+              <Logo size={28} />
+            </View>
+            <AppText variant="tabTitle" color="onHeader">
+              Bunkside
+            </AppText>
+          </Row>
+          <View style={styles.pictureArea}>
+            <WelcomePicture style={styles.picture} />
+          </View>
+        </Gradient>
+        <View style={[styles.panel, { paddingBottom: insets.bottom + SPACING.xl }]}>
+          <Entrance style={styles.body}>
+            <AppText role="heading" variant="detailTitle">
+              {title}
+            </AppText>
+            <AppText color="muted" style={styles.message}>
+              {message}
+            </AppText>
+            <OfflineBanner />
+            {children}
+          </Entrance>
+        </View>
+      </ScrollView>
+      <StatusBarBackdrop />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.card },
+  content: { flexGrow: 1 },
+  hero: { flexGrow: 1, paddingHorizontal: SPACING.xxl, paddingBottom: RADIUS.panel + SPACING.sm },
+  logoDisc: { padding: SPACING.sm, borderRadius: RADIUS.full, backgroundColor: colors.white },
+  pictureArea: { flexGrow: 1, minHeight: 120, marginHorizontal: -SPACING.lg },
+  picture: { position: 'absolute', width: '100%', height: '100%', aspectRatio: undefined },
+  panel: {
+    marginTop: -RADIUS.panel,
+    padding: SPACING.xxl,
+    borderTopLeftRadius: RADIUS.panel,
+    borderTopRightRadius: RADIUS.panel,
+    backgroundColor: colors.card,
+  },
+  body: { gap: SPACING.md },
+  message: { marginTop: -SPACING.xs, marginBottom: SPACING.sm },
+}));

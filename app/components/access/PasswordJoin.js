@@ -1,0 +1,32 @@
+import { useJoinForm } from '../../hooks/useJoinForm';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import AuthScreen from '../AuthScreen';
+import TextField from '../form/TextField';
+import GuestDetailsForm from './GuestDetailsForm';
+import HostelField from './HostelField';
+import LockoutNotice from './LockoutNotice';
+
+export default function PasswordJoin() {
+  const { form, lockoutEndMs, endLockout } = useJoinForm();
+  const isLocked = lockoutEndMs !== null;
+  useLeaveGuard(form.hasUnsavedChanges);
+
+  return (
+    <AuthScreen compact title="Join your hostel" subtitle="Reception will give you the password.">
+      <HostelField form={form} />
+      <TextField
+        form={form}
+        name="password"
+        label="Hostel password"
+        type="password"
+        autoComplete="off"
+        readOnly={isLocked}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('displayName')}
+      />
+      {isLocked && <LockoutNotice endMs={lockoutEndMs} onEnd={endLockout} />}
+      <GuestDetailsForm form={form} disabled={isLocked} />
+    </AuthScreen>
+  );
+}

@@ -1,0 +1,28 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect } from 'react';
+import PasswordJoin from '../components/access/PasswordJoin';
+import ScanResult from '../components/access/ScanResult';
+import { useJoinKey } from '../hooks/useJoinKey';
+import { useSession } from '../hooks/useSession';
+import { clearJoinKey } from '../services/joinLink';
+
+export default function GuestJoinScreen({ navigation }) {
+  const { kind } = useSession();
+  const joinKey = useJoinKey();
+  const hasOpenSession = kind !== 'signedOut' && kind !== 'endedGuest';
+  const shouldClose = hasOpenSession && !joinKey;
+
+  useEffect(() => navigation.addListener('beforeRemove', clearJoinKey), [navigation]);
+  useFocusEffect(
+    useCallback(() => {
+      if (shouldClose) navigation.popToTop();
+    }, [navigation, shouldClose]),
+  );
+
+  if (shouldClose) return null;
+  return joinKey ? (
+    <ScanResult key={joinKey} joinKey={joinKey} hasOpenSession={hasOpenSession} />
+  ) : (
+    <PasswordJoin />
+  );
+}
