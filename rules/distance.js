@@ -3,6 +3,7 @@ const WALKING_METRES_PER_MINUTE = 80;
 // Approximate ratio of a street route to the straight line.
 const DETOUR_FACTOR = 1.25;
 const MAX_WALKING_MINUTES = 90;
+const SAME_BUILDING_METRES = 15;
 
 function convertToRadians(degrees) {
   return (degrees * Math.PI) / 180;
@@ -25,9 +26,14 @@ function formatDistance(metres) {
 }
 
 /** Returns "350 m · 5 min walk". The walking time is left out beyond MAX_WALKING_MINUTES. */
-export function describeDistanceFromHostel(metres) {
-  if (metres < 15) return 'At the hostel';
+export function describeDistance(metres) {
+  if (metres < SAME_BUILDING_METRES) return 'At the hostel';
   const walkingMinutes = Math.max(1, Math.round((metres * DETOUR_FACTOR) / WALKING_METRES_PER_MINUTE));
-  if (walkingMinutes > MAX_WALKING_MINUTES) return `${formatDistance(metres)} away`;
+  if (walkingMinutes > MAX_WALKING_MINUTES) return formatDistance(metres);
   return `${formatDistance(metres)} · ${walkingMinutes} min walk`;
+}
+
+export function describeDistanceFromHostel(metres) {
+  const description = describeDistance(metres);
+  return metres < SAME_BUILDING_METRES ? description : `${description} from the hostel`;
 }

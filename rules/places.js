@@ -20,3 +20,13 @@ export const placeSchema = createSchema({
 });
 
 export const newPlaceSchema = placeSchema.shape({ clientId: createIdField({ label: 'Request id' }) });
+
+/** Returns the cast `values` that differ from `place`. A moved pin yields both of its coordinates. */
+export function pickPlaceChanges(place, values) {
+  const savedValues = placeSchema.cast(place);
+  const changes = Object.fromEntries(
+    Object.entries(values).filter(([name, value]) => value !== savedValues[name]),
+  );
+  const isMoved = 'lat' in changes || 'lng' in changes;
+  return isMoved ? { ...changes, lat: values.lat, lng: values.lng } : changes;
+}

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/layout';
 import { useLocationField } from '../../hooks/useLocationField';
+import { useMapAvailability } from '../../hooks/useMapAvailability';
 import AppText from '../AppText';
 import Button from '../Button';
 import FieldFrame from '../form/FieldFrame';
@@ -16,6 +17,7 @@ import MapPreview from './MapPreview';
 export default function LocationField({ form, label, hint, addressName, latName, lngName, onPick }) {
   const location = useLocationField({ form, addressName, latName, lngName });
   const { pin, searchText } = location;
+  const availability = useMapAvailability();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const pinStatus = searchText ? 'The pin hasn’t moved' : 'Pin set';
 
@@ -66,7 +68,12 @@ export default function LocationField({ form, label, hint, addressName, latName,
         </Row>
       </FieldFrame>
       {isPickerOpen && (
-        <PinPickerSheet initialPin={pin} onConfirm={location.setPin} onClose={() => setIsPickerOpen(false)} />
+        <PinPickerSheet
+          availability={availability}
+          initialPin={pin}
+          onConfirm={location.setPin}
+          onClose={() => setIsPickerOpen(false)}
+        />
       )}
     </View>
   );

@@ -1,0 +1,61 @@
+import { Marker } from 'maplibre-gl';
+import { Suspense, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { createPortal } from 'react-dom';
+import { createMap, moveCamera, STYLE_SHEET_URL } from '../../services/maplibre';
+
+/** Draws MapCanvas in browsers. React suspends until the style sheet has loaded. */
+export default function MapRenderer(props) {
+  return (
+    <Suspense>
+      <link rel="stylesheet" href={STYLE_SHEET_URL} precedence="default" />
+      <MapLibreView {...props} />
+    </Suspense>
+  );
+}
+
+function MapLibreView({ themeConfig: { style }, camera, markers, isInteractive, bottomInset, ...handlers }) {
+  const containerRef = useRef(null);
+  const [map, setMap] = useState(null);
+  const callHandler = useEffectEvent((name, payload) => handlers[name]?.(payload));
+  const [initialOptions] = useState({ camera, isInteractive });
+
+  useEffect(() => {
+    const createdMap = createMap(containerRef.current, initialOptions, (name, payload) =>
+      callHandler(name, payload),
+    );
+    setMap(createdMap);
+    return () => createdMap?.remove();
+  }, [initialOptions]);
+  useEffect(() => {
+    map?.setStyle(style, { diff: false });
+  }, [map, style]);
+  useEffect(() => {
+    if (map) moveCamera(map, camera);
+  }, [map, camera]);
+
+  return (
+    <>
+      <style>{ATTRIBUTION_CSS}</style>
+      <div
+        ref={containerRef}
+        style={{ position: 'absolute', inset: 0, '--bottom-inset': `${bottomInset}px` }}
+      />
+      {map && markers.map((marker) => <MapLibreMarker key={marker.id} map={map} {...marker} />)}
+    </>
+  );
+}
+
+function MapLibreMarker({ map, lat, lng, element, anchor = 'center', isRaised }) {
+  const [marker] = useState(() => new Marker({ element: document.createElement('div'), anchor }));
+  useEffect(() => {
+    marker.setLngLat([lng, lat]);
+    marker.getElement().style.setProperty('z-index', isRaised ? 1 : 0);
+  }, [marker, lat, lng, isRaised]);
+  useEffect(() => {
+    marker.addTo(map);
+    return () => marker.remove();
+  }, [marker, map]);
+  return createPortal(element, marker.getElement());
+}
+
+const ATTRIBUTION_CSS = '.maplibregl-map .maplibregl-ctrl-bottom-right { bottom: var(--bottom-inset); }';
