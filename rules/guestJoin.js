@@ -7,7 +7,7 @@ import {
   createTextField,
 } from './fields.js';
 import { createPasswordAttemptField } from './guestPassword.js';
-import { departureSchema } from './stays.js';
+import { departureDateSchema } from './stays.js';
 
 function createJoinKeyField({ required }) {
   return createTextField({ label: 'The code', max: 200, required });
@@ -26,7 +26,7 @@ export const guestJoinSchema = createSchema({
   }),
   displayName: createDisplayNameField(),
   email: createEmailField(),
-  departureDate: departureSchema.fields.departureDate,
+  departureDate: departureDateSchema.fields.departureDate,
   deviceUserId: createTextField({ label: 'The device id', max: 200 }),
 });
 

@@ -7,8 +7,10 @@ export const DEFAULT_STAY_DAYS = 14;
 const MAX_GUEST_NIGHTS = 30;
 const ACCESS_DAYS_AFTER_DEPARTURE = 2;
 
-export const departureSchema = createSchema({ departureDate: createDateField({ label: 'Departure date' }) });
-export const ownDepartureSchema = departureSchema.shape({ password: createPasswordAttemptField() });
+export const departureDateSchema = createSchema({
+  departureDate: createDateField({ label: 'Departure date' }),
+});
+export const departureSchema = departureDateSchema.shape({ password: createPasswordAttemptField() });
 
 /** Access ends at 00:00, hostel time, on the returned date. */
 export function getAccessEndDate(departureDate) {

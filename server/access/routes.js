@@ -5,7 +5,7 @@ import {
   scanSchema,
 } from '@bunkside/rules/guestJoin.js';
 import { guestPasswordChangeSchema } from '@bunkside/rules/guestPassword.js';
-import { departureSchema } from '@bunkside/rules/stays.js';
+import { departureDateSchema } from '@bunkside/rules/stays.js';
 import { runTransaction } from '../database/queries.js';
 import { parseChanges, parseInput } from '../http/input.js';
 import { allowAccess } from '../sessions/accessRules.js';
@@ -70,7 +70,7 @@ function registerDeskRoutes(server, { pool, clock }) {
   }
 
   server.put('/guests/:id', allowAccess('staff'), async (request) => {
-    const changes = parseChanges(departureSchema, request.body);
+    const changes = parseChanges(departureDateSchema, request.body);
     return runTransaction(pool, (transaction) =>
       setGuestDeparture(transaction, getDeskArguments(request), changes),
     );

@@ -1,4 +1,4 @@
-import { ownDepartureSchema, getMaxDepartureDate, isPasswordRequired } from '@bunkside/rules/stays.js';
+import { departureSchema, getMaxDepartureDate, isPasswordRequired } from '@bunkside/rules/stays.js';
 import { getDatePart } from '@bunkside/rules/time.js';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -19,7 +19,7 @@ function DepartureForm({ title, submitLabel, initialDate, onSubmit, onClose }) {
   const today = getDatePart(useHostelNow());
   const [isPasswordRequested, setIsPasswordRequested] = useState(false);
   const form = useAppForm({
-    schema: ownDepartureSchema,
+    schema: departureSchema,
     defaultValues: { departureDate: initialDate ?? null, password: '' },
     async onSubmit({ departureDate, password }) {
       try {

@@ -1,4 +1,4 @@
-import { departureSchema, hasAccessEnded } from '@bunkside/rules/stays.js';
+import { departureDateSchema, hasAccessEnded } from '@bunkside/rules/stays.js';
 import { formatDayAndTime, getDatePart } from '@bunkside/rules/time.js';
 import { StyleSheet, View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
@@ -22,7 +22,7 @@ export default function GuestStaySheet({ guest, now, onClose }) {
   const [removeGuest] = useAction(useRemoveGuest());
 
   const form = useAppForm({
-    schema: departureSchema,
+    schema: departureDateSchema,
     defaultValues: { departureDate: guest.departureDate },
     async onSubmit({ departureDate }) {
       if (hasAccessEnded(departureDate, getDatePart(now)) && !(await confirmPastDate(displayName))) return;
