@@ -5,8 +5,10 @@ import { enqueueSignupMail } from './queuedMail.js';
 
 const SELECT_PROMOTABLE_ENTRIES = `
   SELECT waitlist_entries.id
-    FROM waitlist_entries JOIN activities ON activities.id = activity_id
-   WHERE activity_id = $1 AND status = 'published' AND signup_open AND start_at > $2
+    FROM waitlist_entries
+    JOIN activities ON activities.id = activity_id
+    JOIN memberships ON memberships.id = membership_id AND access_ends_at > $2
+   WHERE activity_id = $1 AND activities.status = 'published' AND signup_open AND start_at > $2
    ORDER BY waitlist_entries.id
    LIMIT (SELECT greatest(0, least(capacity, $3) - signup_count) FROM activities WHERE id = $1)`;
 

@@ -1,0 +1,152 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import Toast from 'react-native-simple-toast';
+import { GUEST, STAFF } from '../support/app/meFixtures';
+import { fillField, pressButton, renderApp } from '../support/app/renderApp';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+const ACTIVITY = {
+  id: '00000000-0000-4000-8000-000000000010',
+  title: 'Pub crawl',
+  description: '',
+  photos: [],
+  startAt: '2027-07-10T22:00:00+01:00',
+  endAt: '2027-07-11T00:00:00+01:00',
+  meetingPoint: { label: 'Reception', lat: 38.71, lng: -9.14 },
+  price: '10.00',
+  currency: 'EUR',
+  capacity: 2,
+  signupCount: 1,
+  signupOpen: true,
+  status: 'published',
+  signedUp: false,
+  waitlistPosition: null,
+};
+const SIGNUP = {
+  id: '00000000-0000-4000-8000-000000000011',
+  activityId: ACTIVITY.id,
+  membershipId: null,
+  name: 'Ben',
+  email: 'ben@mail.example',
+  paid: false,
+  amountPaid: '0.00',
+  note: null,
+  arrived: false,
+  stayEnded: false,
+  confirmationSentAt: null,
+  confirmationError: null,
+};
+const LIST = {
+  activity: ACTIVITY,
+  signups: [SIGNUP],
+  refunds: [],
+  waitlist: [],
+  paidTotal: '0.00',
+  refundsDueTotal: '0.00',
+  keptTotal: '0.00',
+};
+const SIGN_UP_ROUTE = `POST /activities/${ACTIVITY.id}/signup`;
+const UPDATE_ROUTE = `PUT /signups/${SIGNUP.id}`;
+
+function readSharedFile() {
+  return new File(shareAsync.mock.lastCall[0]).text();
+}
+
+describe('the Sign-ups screen', () => {
+  function renderList(routes) {
+    return renderApp({
+      me: STAFF,
+      path: `activities/${ACTIVITY.id}/signups`,
+      routes: { 'GET /signups': LIST, 'POST /signups': SIGNUP, [UPDATE_ROUTE]: SIGNUP, ...routes },
+    });
+  }
+
+  test('updates the paid total before the server answers', async () => {
+    await renderList({ [UPDATE_ROUTE]: () => new Promise(() => {}) });
+    const paidSwitch = await screen.findByRole('switch', { name: 'Paid: Ben' });
+    await act(async () => {
+      fireEvent.press(paidSwitch);
+    });
+    expect(await screen.findByLabelText('Paid total: €10.00')).toBeOnTheScreen();
+  });
+
+  test('sends only the edited field', async () => {
+    const api = await renderList();
+    await pressButton(/^Ben/);
+    await fillField('Amount paid (EUR)', '8,50');
+    await pressButton('Save');
+    expect(api.findRequests(UPDATE_ROUTE)[0].body).toEqual({ amountPaid: '8.50' });
+  });
+
+  test('warns before adding an entry to a full activity', async () => {
+    const api = await renderList({ 'GET /signups': { ...LIST, activity: { ...ACTIVITY, capacity: 1 } } });
+    await pressButton('Add entry');
+    await fillField('Name', 'Cleo');
+    expect(screen.getByText('One more makes 2 people for 1 seat.')).toBeOnTheScreen();
+    await pressButton('Add anyway');
+    expect(api.findRequests('POST /signups')[0].body).toMatchObject({
+      name: 'Cleo',
+      activityId: ACTIVITY.id,
+    });
+  });
+
+  test('hides paid entries under the Unpaid filter', async () => {
+    await renderList({ 'GET /signups': { ...LIST, signups: [{ ...SIGNUP, paid: true }] } });
+    await pressButton('Unpaid 0');
+    expect(await screen.findByText('Everyone has paid')).toBeOnTheScreen();
+  });
+
+  test('hides entries that do not match the search', async () => {
+    await renderList();
+    await fillField('Search sign-ups', 'cleo');
+    expect(await screen.findByText('No matches')).toBeOnTheScreen();
+  });
+
+  test('shares the CSV as a file', async () => {
+    await renderList({ 'GET /signups/export': 'Name\r\nBen\r\n' });
+    await pressButton('More options');
+    await pressButton(/Export as CSV/);
+    expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/pub-crawl-2027-07-10\.csv$/), {
+      mimeType: 'text/csv',
+    });
+    expect(await readSharedFile()).toContain('Name\r\nBen\r\n');
+  });
+});
+
+describe('a guest on the activity detail', () => {
+  function renderDetail(activity, routes) {
+    return renderApp({
+      me: GUEST,
+      path: `activities/${activity.id}`,
+      routes: { [`GET /activities/${activity.id}`]: () => ({ ...activity }), ...routes },
+    });
+  }
+
+  test('keeps the seat after a double tap on Sign up', async () => {
+    const activity = { ...ACTIVITY };
+    const api = await renderDetail(activity, {
+      [SIGN_UP_ROUTE]: () => ({ ...Object.assign(activity, { signedUp: true }) }),
+    });
+    await pressButton('Sign up');
+    await pressButton('Cancel');
+    expect(api.findRequests(`DELETE /activities/${ACTIVITY.id}/signup`)).toEqual([]);
+  });
+
+  test('sees why a sign-up was refused', async () => {
+    const conflict = { status: 409, code: 'activity_full', message: 'Activity full' };
+    await renderDetail(ACTIVITY, { [SIGN_UP_ROUTE]: () => Promise.reject(conflict) });
+    await pressButton('Sign up');
+    expect(Toast.show).toHaveBeenCalledWith('Activity full', Toast.LONG);
+  });
+
+  test('shares the calendar file', async () => {
+    await renderDetail(
+      { ...ACTIVITY, signedUp: true },
+      { [`GET /activities/${ACTIVITY.id}/calendar`]: 'BEGIN:VCALENDAR' },
+    );
+    await pressButton('Add to calendar');
+    expect(await readSharedFile()).toBe('BEGIN:VCALENDAR');
+  });
+});

@@ -1,0 +1,115 @@
+import { expect, getButton, getField, test } from '../support/browserTest.js';
+import { captureScreen } from '../support/captureScreen.js';
+import { createGuest } from '../support/factories.js';
+import { createSignupFixture } from '../support/signups.js';
+
+const ACTIVITY_COLUMNS = { title: 'Old town pub crawl', start_at: '2027-07-10T21:00:00Z', capacity: 5 };
+
+test.beforeEach(({ server }) => server.clock.set('2027-07-10T17:20:00Z'));
+
+/** Creates a full activity with payments, a refund, a failed email and a waiting list. */
+async function createFullActivity(server) {
+  const fixture = await createSignupFixture(server, ACTIVITY_COLUMNS);
+  const { path, postEntry, addSignedUpGuest, addWaitingGuest } = fixture;
+  const cancellingGuest = await addSignedUpGuest({ display_name: 'Noah', paid: true });
+  await cancellingGuest.delete(`${path}/signup`);
+  await postEntry({ name: 'Marta', email: 'marta@mail.example', paid: true, arrived: true });
+  await addSignedUpGuest({ display_name: 'Kenji' });
+  await postEntry({
+    name: 'Maximiliana Featherstonehaugh',
+    email: 'maximiliana.featherstonehaugh@rejected.example',
+    note: 'Room 4. Pays at the first bar, and brings a friend if there is space.',
+  });
+  await addSignedUpGuest({ display_name: 'Priya', paid: true, access_ends_at: '2027-07-10T18:00:00Z' });
+  await addSignedUpGuest({ display_name: 'Tomás', email: 'tomas@mail.example', paid: true });
+  await addWaitingGuest({ display_name: 'Chloé' });
+  await addWaitingGuest({ display_name: 'Oluwaseun Adeyemi-Clarke' });
+  await fixture.postConfirmations();
+  server.clock.set('2027-07-10T18:30:00Z');
+  return fixture;
+}
+
+test('the list and its sheets', async ({ server, openApp }) => {
+  const { owner, activity } = await createFullActivity(server);
+  const page = await openApp(owner, `activities/${activity.id}/signups`);
+  await expect(getButton(page, /^Marta/)).toBeVisible();
+  await captureScreen(page, 'signups-list');
+
+  await getButton(page, /^Marta/).click();
+  await expect(getField(page, 'Name')).toBeVisible();
+  await captureScreen(page, 'signups-edit');
+  await getButton(page, 'Remove entry').click();
+  await captureScreen(page, 'signups-remove');
+  await getButton(page, 'Cancel').click();
+  await getButton(page, 'Close').click();
+
+  await getButton(page, 'Add entry').click();
+  await captureScreen(page, 'signups-add');
+  await getButton(page, 'Close').click();
+
+  await getButton(page, 'More options').click();
+  await captureScreen(page, 'signups-options');
+});
+
+test('the end of the list, offline and cancelled', async ({ server, openApp }) => {
+  const { owner, activity, path } = await createFullActivity(server);
+  const page = await openApp(owner, `activities/${activity.id}/signups`);
+  await getButton(page, /^Marta/).hover();
+  await page.mouse.wheel(0, 3000);
+  await getButton(page, 'Refunded').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'signups-list-end');
+
+  await owner.put(path, { status: 'cancelled' });
+  await page.reload();
+  await expect(page.getByText('Any money taken is now under Refunds.')).toBeVisible();
+  await captureScreen(page, 'signups-cancelled');
+
+  await page.context().setOffline(true);
+  await expect(getButton(page, 'Refunded').first()).toBeDisabled();
+  await captureScreen(page, 'signups-offline');
+});
+
+test('the loading, error and empty states', async ({ server, openApp }) => {
+  const { owner, activity } = await createSignupFixture(server, ACTIVITY_COLUMNS);
+  const page = await openApp(owner, `activities/${activity.id}`);
+  const pendingRoutes = [];
+  const failRequest = (route) =>
+    route.fulfill({
+      status: 503,
+      headers: { 'x-bunkside': '1' },
+      json: { code: 'database_unavailable', message: 'Bunkside is unavailable for a moment.' },
+    });
+  await page.route('**/signups?*', (route) => pendingRoutes.push(route));
+  await page.getByRole('button', { name: 'Sign-ups' }).click();
+  await expect.poll(() => pendingRoutes.length).toBeGreaterThan(0);
+  await captureScreen(page, 'signups-loading');
+
+  await page.route('**/signups?*', failRequest);
+  await Promise.all(pendingRoutes.map(failRequest));
+  await expect(page.getByText('That didn’t load')).toBeVisible();
+  await captureScreen(page, 'signups-error');
+
+  await page.unrouteAll();
+  await getButton(page, 'Try again').click();
+  await expect(page.getByText('No sign-ups yet')).toBeVisible();
+  await captureScreen(page, 'signups-empty');
+});
+
+test('the guest’s bar', async ({ server, openApp }) => {
+  const { hostel, owner, activity, path } = await createFullActivity(server);
+  const guest = await createGuest(server, hostel);
+  const page = await openApp(guest, `activities/${activity.id}`);
+  await expect(getButton(page, 'Join waiting list')).toBeVisible();
+  await captureScreen(page, 'signups-bar-full');
+
+  await getButton(page, 'Join waiting list').click();
+  await expect(getButton(page, 'Leave waiting list')).toBeEnabled();
+  await captureScreen(page, 'signups-bar-waiting');
+
+  await owner.post(`${path}/waitlist/${guest.id}/promote`);
+  await expect(getButton(page, 'Cancel')).toBeEnabled();
+  await captureScreen(page, 'signups-bar-going');
+
+  await getButton(page, 'Add email').click();
+  await captureScreen(page, 'signups-add-email');
+});
