@@ -1,5 +1,4 @@
-import { TOWN_CENTRE } from '../../dev/town/grid.js';
-
+const HOSTEL_POINT = { lat: 38.71, lng: -9.14 };
 const CATEGORIES = ['restaurant', 'restaurant', 'bar', 'restaurant', 'sight', 'museum', 'other'];
 const NAMES = ['Café Ökö', 'Ravintola Sävel & Ääni', 'Pub', 'The Museum of Shipbuilding and Coastal Life'];
 const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
@@ -11,8 +10,8 @@ export function generateCrowdedPlaces(placeCount) {
   return Array.from({ length: placeCount }, (_, index) => ({
     name: `${NAMES[index % NAMES.length]} ${index}`,
     category: CATEGORIES[index % CATEGORIES.length],
-    lat: TOWN_CENTRE.lat + 0.0075 * (index / placeCount) * Math.sin(index * GOLDEN_ANGLE),
-    lng: TOWN_CENTRE.lng + 0.0095 * (index / placeCount) * Math.cos(index * GOLDEN_ANGLE),
+    lat: HOSTEL_POINT.lat + 0.0075 * (index / placeCount) * Math.sin(index * GOLDEN_ANGLE),
+    lng: HOSTEL_POINT.lng + 0.0095 * (index / placeCount) * Math.cos(index * GOLDEN_ANGLE),
   }));
 }
 

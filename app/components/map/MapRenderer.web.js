@@ -27,7 +27,7 @@ function MapLibreView({ themeConfig: { style }, camera, markers, isInteractive, 
     return () => createdMap?.remove();
   }, [initialOptions]);
   useEffect(() => {
-    map?.setStyle(style, { diff: false });
+    map?.setStyle(style);
   }, [map, style]);
   useEffect(() => {
     if (map) moveCamera(map, camera);
