@@ -1,5 +1,12 @@
 import { formatTimeRange } from '@bunkside/rules/activitySchedule.js';
-import { formatDayAndTime, getUtcOffsetMinutes } from '@bunkside/rules/time.js';
+import {
+  countDaysBetween,
+  formatDate,
+  formatDayAndTime,
+  formatRelativeDay,
+  getDatePart,
+  getUtcOffsetMinutes,
+} from '@bunkside/rules/time.js';
 
 /** Returns true when the device's clock would show another wall time than the hostel's at `timestamp`. */
 export function isDeviceInOtherZone(timestamp) {
@@ -24,4 +31,16 @@ export function formatActivityStart({ startAt }, now) {
 export function formatSignupCount({ signupCount, capacity, status }) {
   const count = capacity === null ? signupCount : `${signupCount}/${capacity}`;
   return `${count} ${status === 'published' ? 'going' : 'signed up'}`;
+}
+
+/** Returns "Yesterday", "Today", "Tomorrow" or the weekday, as in "Saturday". */
+export function formatDayName(date, now) {
+  const isNearby = Math.abs(countDaysBetween(getDatePart(now), date)) <= 1;
+  return isNearby ? formatRelativeDay(date, now) : formatDate(date, 'cccc');
+}
+
+/** Returns "10 July", with the year when it is not the year of `now`. */
+export function formatDayAndMonth(date, now) {
+  const isSameYear = formatDate(date, 'yyyy') === formatDate(now, 'yyyy');
+  return formatDate(date, isSameYear ? 'd LLLL' : 'd LLLL yyyy');
 }

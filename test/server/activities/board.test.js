@@ -204,7 +204,7 @@ describe('draft, past and cancelled activities', () => {
     for (let number = 1; number <= 32; number += 1) {
       await createActivity(server, hostel, {
         title: `Tour ${number}`,
-        start_at: Date.parse('2027-07-01') + number * HOUR_MS,
+        start_at: new Date(Date.parse('2027-07-01') + number * HOUR_MS),
       });
     }
     const response = await staff.get('/activities?status=past&page=2');

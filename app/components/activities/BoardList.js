@@ -1,0 +1,52 @@
+import { FlashList } from '@shopify/flash-list';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/layout';
+import { useAction } from '../../hooks/useAction';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import Entrance from '../Entrance';
+import QueryState from '../QueryState';
+
+// FlashList's default keeps the first visible row in place, which hides an activity inserted above it.
+const SCROLL_ANCHORING = { disabled: true };
+
+/** A refreshable list of the Activities tab. Until `query` has data, it shows `skeleton` or the error. */
+export default function BoardList({ query, skeleton, ...listProps }) {
+  const paddingBottom = useBottomInset() + SPACING.xxl;
+  const [refresh, isRefreshing] = useAction(() => query.refetch());
+  const contentStyle = { paddingTop: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom };
+
+  if (!query.currentData) {
+    return (
+      <ScrollView tabIndex={0} contentContainerStyle={[styles.grow, contentStyle]}>
+        <QueryState query={query} skeleton={skeleton} />
+      </ScrollView>
+    );
+  }
+  return (
+    <Entrance style={styles.fill}>
+      <FlashList
+        contentContainerStyle={contentStyle}
+        keyExtractor={getItemKey}
+        ItemSeparatorComponent={Separator}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        refreshing={isRefreshing}
+        onRefresh={refresh}
+        {...listProps}
+      />
+    </Entrance>
+  );
+}
+
+function getItemKey(item) {
+  return item.id;
+}
+
+function Separator() {
+  return <View style={styles.separator} />;
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  grow: { flexGrow: 1 },
+  separator: { height: SPACING.md },
+});

@@ -1,0 +1,113 @@
+// Each prompt resolves with null or false when it is dismissed.
+import { isOverCapacity } from '@bunkside/rules/activityStates.js';
+import { formatCount } from '@bunkside/rules/text.js';
+import { formatDate } from '@bunkside/rules/time.js';
+import { askChoice, confirmAction } from '../../services/confirm';
+
+const VERBS_BY_STATUS = { published: 'Publish', cancelled: 'Cancel' };
+const MOVE_FIELD_NAMES = ['startAt', 'endAt', 'meetingPoint'];
+const DISMISS_LABEL = 'Go back';
+
+function describeSigners({ signupCount }) {
+  return `${formatCount(signupCount, 'person has', 'people have')} signed up.`;
+}
+
+async function askScope(activity, verb) {
+  if (activity.seriesId === null) return 'single';
+  return askChoice({
+    title: `${verb} which dates?`,
+    message: `This activity repeats. You’re looking at ${formatDate(activity.startAt)}.`,
+    choices: [
+      { label: 'Only this date', value: 'single' },
+      { label: 'This and all later dates', value: 'following' },
+    ],
+    cancelLabel: DISMISS_LABEL,
+  });
+}
+
+function confirmLowerCapacity(activity, capacity) {
+  return confirmAction({
+    title: 'Fewer places than sign-ups',
+    message: `${describeSigners(activity)} With a capacity of ${capacity}, they all keep their place, but nobody else can sign up.`,
+    confirmLabel: 'Lower capacity',
+    cancelLabel: DISMISS_LABEL,
+  });
+}
+
+/** Returns how the signers are told, or null when there are none. Later dates may have their own signers. */
+function describeNotification(activity, scope) {
+  if (scope === 'following')
+    return 'Anyone who signed up for these dates will be told in the chat. You can email them too.';
+  if (activity.signupCount === 0) return null;
+  return `${describeSigners(activity)} They’ll be told in the chat. You can email them too.`;
+}
+
+function askCancelOptions(activity, scope) {
+  const notification = describeNotification(activity, scope);
+  const refundNote = activity.hasPayments && 'Money already taken moves to Refunds due.';
+  const createChoice = (label, emailSigners) => ({
+    label,
+    value: { scope, emailSigners },
+    variant: 'danger',
+  });
+  return askChoice({
+    title: scope === 'following' ? 'Cancel these dates?' : 'Cancel this activity?',
+    message: [notification, refundNote, 'This can’t be undone.'].filter(Boolean).join(' '),
+    choices: notification
+      ? [createChoice('Cancel and email them', true), createChoice('Cancel without email', false)]
+      : [createChoice('Cancel activity', false)],
+    cancelLabel: 'Keep it',
+  });
+}
+
+async function askMoveOptions(activity, scope) {
+  const notification = describeNotification(activity, scope);
+  if (!notification) return { scope };
+  return askChoice({
+    title: 'Tell guests about the change',
+    message: notification,
+    choices: [
+      { label: 'Save and email them', value: { scope, emailSigners: true }, variant: 'primary' },
+      { label: 'Save without email', value: { scope, emailSigners: false } },
+    ],
+    cancelLabel: DISMISS_LABEL,
+  });
+}
+
+/** Resolves with the `{ scope, emailSigners? }` to send together with `changes`. */
+export async function askUpdateOptions(activity, changes) {
+  const changedNames = Object.keys(changes);
+  const isOnlyAddingDates = changedNames.every((name) => name === 'repeat');
+  const scope = isOnlyAddingDates
+    ? 'single'
+    : await askScope(activity, VERBS_BY_STATUS[changes.status] ?? 'Change');
+  if (!scope) return null;
+  if (changes.status === 'cancelled') return askCancelOptions(activity, scope);
+
+  const needsCapacityWarning = 'capacity' in changes && isOverCapacity({ ...activity, ...changes });
+  if (needsCapacityWarning && !(await confirmLowerCapacity(activity, changes.capacity))) return null;
+
+  const isMove =
+    activity.status === 'published' && changedNames.some((name) => MOVE_FIELD_NAMES.includes(name));
+  return isMove ? askMoveOptions(activity, scope) : { scope };
+}
+
+function describeDeletion(activity, scope) {
+  if (scope === 'following')
+    return 'Their sign-up lists go too, and anyone who signed up is told in the chat.';
+  if (activity.signupCount === 0) return 'Nobody has signed up.';
+  if (activity.status !== 'published') return 'Its sign-up list goes too.';
+  return `${describeSigners(activity)} They’ll be told in the chat. To email them, cancel it instead.`;
+}
+
+/** Resolves with the `{ scope }` of a confirmed deletion. */
+export async function askDeleteOptions(activity) {
+  const scope = await askScope(activity, 'Delete');
+  if (!scope) return null;
+  return askChoice({
+    title: scope === 'following' ? 'Delete these dates?' : 'Delete this activity?',
+    message: `${describeDeletion(activity, scope)} This can’t be undone.`,
+    choices: [{ label: 'Delete', value: { scope }, variant: 'danger' }],
+    cancelLabel: 'Keep it',
+  });
+}

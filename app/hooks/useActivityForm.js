@@ -1,0 +1,82 @@
+import {
+  activityFormSchema,
+  buildActivityBody,
+  buildActivityChanges,
+  getShiftedEnd,
+} from '@bunkside/rules/activityForm.js';
+import { isCalendarDate } from '@bunkside/rules/time.js';
+import { useNavigation } from '@react-navigation/native';
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useState } from 'react';
+import { activityApi } from '../services/api/activityApi';
+import { showToast } from '../services/toast';
+import { useAppForm } from './useAppForm';
+import { useLeaveGuard } from './useLeaveGuard';
+import { useUpdateActivity } from './useUpdateActivity';
+
+const FORM_NAMES_BY_API_NAME = { startAt: 'startTime', endAt: 'endTime' };
+
+function renameErrorFields(fields) {
+  return Object.fromEntries(
+    Object.entries(fields).map(([name, message]) => [FORM_NAMES_BY_API_NAME[name] ?? name, message]),
+  );
+}
+
+/** Moves the end fields when the start fields change, so that the duration stays the same. */
+function useConstantDuration({ getValues, setValue, subscribe }) {
+  useEffect(() => {
+    let previousStart = { startDate: getValues('startDate'), startTime: getValues('startTime') };
+
+    function shiftEnd({ values }) {
+      const { startDate, startTime } = values;
+      if (!isCalendarDate(startDate) || !startTime) return;
+      if (startDate === previousStart.startDate && startTime === previousStart.startTime) return;
+      const end = getShiftedEnd(previousStart, values);
+      previousStart = { startDate, startTime };
+      if (!end) return;
+      setValue('endDate', end.endDate);
+      setValue('endTime', end.endTime);
+    }
+
+    return subscribe({ name: ['startDate', 'startTime'], formState: { values: true }, callback: shiftEnd });
+  }, [getValues, setValue, subscribe]);
+}
+
+/** Returns the editor's form. It updates `activity`, or creates a new one when `activity` is undefined. */
+export function useActivityForm({ activity, defaultValues }) {
+  const navigation = useNavigation();
+  const [createActivity] = activityApi.useCreateActivityMutation();
+  const updateActivity = useUpdateActivity();
+  const [clientId] = useState(() => randomUUID());
+  // `defaultValues` follows live updates. Comparing with it would send a colleague's changes back reverted.
+  const [initialValues] = useState(defaultValues);
+
+  async function saveNewActivity(values) {
+    const { id, status } = await createActivity({ ...buildActivityBody(values), clientId }).unwrap();
+    showToast(status === 'draft' ? 'Saved to Drafts' : 'Published');
+    navigation.replace('ActivityDetail', { activityId: id });
+  }
+
+  async function saveChanges(values) {
+    const changes = buildActivityChanges(initialValues, values);
+    const isSaved = Object.keys(changes).length === 0 || (await updateActivity(activity, changes));
+    if (isSaved) navigation.goBack();
+  }
+
+  async function saveValues(values) {
+    try {
+      await (activity ? saveChanges(values) : saveNewActivity(values));
+    } catch (error) {
+      throw error.fields ? { ...error, fields: renameErrorFields(error.fields) } : error;
+    }
+  }
+
+  const form = useAppForm({
+    schema: activityFormSchema,
+    defaultValues: initialValues,
+    onSubmit: saveValues,
+  });
+  useLeaveGuard(form.hasUnsavedChanges);
+  useConstantDuration(form);
+  return form;
+}
