@@ -1,6 +1,7 @@
-import { formatDayAndTime } from '@bunkside/rules/time.js';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { formatActivityStart } from '../components/activities/activityLabels';
 import AddSignupSheet from '../components/Modal/AddSignupSheet';
 import EditSignupSheet from '../components/Modal/EditSignupSheet';
 import SignupOptionsSheet from '../components/Modal/SignupOptionsSheet';
@@ -20,19 +21,21 @@ export default function SignupsScreen({ route }) {
   const [isAdding, setIsAdding] = useState(false);
   const [areOptionsOpen, setAreOptionsOpen] = useState(false);
   const [editedSignup, setEditedSignup] = useState(null);
+  // The sticky bar rises with the keyboard and would cover the search results.
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const list = query.error?.status === 404 ? undefined : query.currentData;
 
   return (
     <Screen
       scrollable={false}
       title="Sign-ups"
-      subtitle={list && `${formatDayAndTime(list.activity.startAt, now)} · ${list.activity.title}`}
+      subtitle={list && `${formatActivityStart(list.activity, now)} · ${list.activity.title}`}
       actions={[
         list && { icon: 'dots-horizontal', label: 'More options', onPress: () => setAreOptionsOpen(true) },
       ]}
       updatedAt={query.fulfilledTimeStamp}
       headerCard={list && <SignupFigures list={list} />}
-      footer={list && <DeskActions list={list} onAdd={() => setIsAdding(true)} />}
+      footer={list && !isKeyboardVisible && <DeskActions list={list} onAdd={() => setIsAdding(true)} />}
     >
       <QueryState query={query} skeleton={<Skeleton style={styles.skeleton} />}>
         {({ activity, signups }) => (
