@@ -50,13 +50,17 @@ export default function AppStack() {
         screenOptions={SCREEN_OPTIONS}
         screenLayout={renderScreenLayout}
       >
+        {isMember && <Stack.Screen name="Home" component={HomeTabs} />}
         {/* A new navigationKey removes the screens of the previous session kind from the stack. */}
-        <Stack.Group navigationKey={rootRouteName}>
-          {isMember && <Stack.Screen name="Home" component={HomeTabs} />}
-          {STACK_ROUTES.filter(({ kinds }) => kinds.includes(kind)).map(({ name, title, component }) => (
-            <Stack.Screen key={name} name={name} component={component} options={{ title }} />
-          ))}
-        </Stack.Group>
+        {STACK_ROUTES.filter(({ kinds }) => kinds.includes(kind)).map((route) => (
+          <Stack.Screen
+            key={route.name}
+            name={route.name}
+            component={route.component}
+            options={{ title: route.title }}
+            navigationKey={route.survivesSessionChange ? undefined : rootRouteName}
+          />
+        ))}
       </Stack.Navigator>
     </NavigationContainer>
   );
