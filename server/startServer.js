@@ -14,6 +14,8 @@ export async function startServer(dependencies) {
   const worker = await startWorker(context);
 
   async function stop() {
+    // close() ends only idle connections. A busy one would otherwise stay open for the keep-alive time.
+    server.server.keepAliveTimeout = 1;
     await Promise.all([server.close(), worker.stop()]);
     await pool.end();
   }

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdir, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import getPort from 'get-port';
@@ -10,11 +10,13 @@ import { startMailbox } from './mailbox.js';
 export async function createEnvironment() {
   const databaseName = `bunkside_test_${randomBytes(6).toString('hex')}`;
   const databaseUrl = await ensureDatabase(databaseName);
-  const photoDirectory = await mkdtemp(join(tmpdir(), 'bunkside-photos-'));
+  const temporaryDirectory = await mkdtemp(join(tmpdir(), 'bunkside-'));
+  await mkdir(join(temporaryDirectory, 'photos'));
   const mailbox = await startMailbox();
   const port = await getPort({ host: '127.0.0.1' });
   return {
     databaseName,
+    temporaryDirectory,
     mailbox,
     variables: {
       DATABASE_URL: databaseUrl,
@@ -23,12 +25,12 @@ export async function createEnvironment() {
       PORT: String(port),
       SMTP_URL: mailbox.url,
       MAIL_FROM: 'Bunkside <mail@bunkside.example>',
-      PHOTO_DIR: photoDirectory,
+      PHOTO_DIR: join(temporaryDirectory, 'photos'),
     },
     async destroy() {
       await mailbox.stop();
       await dropDatabase(databaseName);
-      await rm(photoDirectory, { recursive: true, force: true });
+      await rm(temporaryDirectory, { recursive: true, force: true });
     },
   };
 }
