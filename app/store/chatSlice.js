@@ -21,6 +21,8 @@ const initialState = {
   /** True when `messages` and `pinned` reflect every event up to `seq`. */
   isSynced: false,
   hasOlder: false,
+  /** The message that was the oldest before the last older page loaded. */
+  pageStartSeq: null,
   /** The history request in flight, with the events received since it began. */
   request: null,
   historyError: null,

@@ -45,6 +45,8 @@ export function mergeLatestPage(state, { messages, pinned }) {
 }
 
 export function mergeOlderPage(state, { messages }) {
-  state.messages = [...messages, ...state.messages];
+  state.pageStartSeq = state.messages[0]?.seq ?? null;
+  const oldestStoredSeq = state.pageStartSeq ?? Infinity;
+  state.messages = [...messages.filter(({ seq }) => seq < oldestStoredSeq), ...state.messages];
   state.hasOlder = messages.length === MESSAGE_PAGE_SIZE;
 }

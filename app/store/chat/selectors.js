@@ -1,10 +1,28 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { selectSession } from '../sessionSlice';
+import { buildChatRows } from './rows';
+
+const selectMessages = (state) => state.chat.messages;
+const selectViewerId = (state) => selectSession(state).id;
+
+export const selectIsLive = (state) => state.chat.isLive;
+export const selectIsLoadingHistory = (state) => state.chat.request !== null;
 
 export const selectUnreadCount = createSelector(
-  [(state) => state.chat.messages, (state) => state.chat.readSeq, (state) => selectSession(state).id],
+  [selectMessages, (state) => state.chat.readSeq ?? Infinity, selectViewerId],
   (messages, readSeq, viewerId) =>
-    readSeq === null
-      ? 0
-      : messages.filter(({ seq, authorId }) => seq > readSeq && authorId !== viewerId).length,
+    messages.filter(({ seq, authorId }) => seq > readSeq && authorId !== viewerId).length,
+);
+
+export const selectChatRows = createSelector(
+  [
+    selectMessages,
+    (state) => state.chat.outbox,
+    (state) => state.chat.hasOlder,
+    (state) => state.chat.pageStartSeq,
+    (state) => state.chat.dividerSeq,
+    selectViewerId,
+  ],
+  (messages, outbox, hasOlder, pageStartSeq, dividerSeq, viewerId) =>
+    buildChatRows({ messages, outbox, hasOlder, pageStartSeq, dividerSeq, viewerId }),
 );

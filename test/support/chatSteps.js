@@ -1,0 +1,39 @@
+import { queryRow, runTransaction } from '../../server/database/queries.js';
+import { expect, getButton, getField } from './browserTest.js';
+import { insertRow } from './factories.js';
+
+/** Inserts a message by `author`, which skips the rate limit. Connected clients receive it. */
+export function insertMessage(server, hostel, author, columns) {
+  return runTransaction(server.pool, async (transaction) => {
+    const { seq } = await queryRow(transaction, 'SELECT take_chat_seq($1, false) AS seq', [hostel.id]);
+    return insertRow({ pool: transaction }, 'messages', {
+      hostel_id: hostel.id,
+      seq,
+      author_id: author.id,
+      author_role: author.row.display_name ? 'guest' : 'staff',
+      sent_at: server.clock.now(),
+      ...columns,
+    });
+  });
+}
+
+export function getMessage(page, body) {
+  return page.getByTestId('chat-message').filter({ has: page.getByText(body, { exact: true }) });
+}
+
+export async function sendMessage(page, body) {
+  await getField(page, 'Message').fill(body);
+  await getButton(page, 'Send').click();
+  await expect(getButton(getMessage(page, body), 'Options for your message')).toBeVisible();
+}
+
+export async function chooseMessageOption(page, body, optionName) {
+  await getMessage(page, body).getByText(body, { exact: true }).click();
+  await getButton(page.getByRole('dialog'), optionName).click();
+}
+
+/** Scrolls the message list with the mouse wheel. A negative `deltaY` moves towards older messages. */
+export async function scrollChat(page, deltaY) {
+  await page.getByTestId('chat-list').hover();
+  await page.mouse.wheel(0, deltaY);
+}
