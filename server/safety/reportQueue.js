@@ -1,5 +1,5 @@
-import { FORMER_GUEST_NAME } from '@bunkside/rules/displayName.js';
 import { formatTimestamp } from '@bunkside/rules/zonedTime.js';
+import { getAuthorName } from '../chat/messageRecord.js';
 import { deleteMessage } from '../chat/moderation.js';
 import { queryRow, queryRows, runTransaction } from '../database/queries.js';
 import { requireRecord } from '../http/errors.js';
@@ -30,7 +30,7 @@ function formatReport(row, session) {
     subject: {
       id: row.subject_id,
       role: row.subject_role,
-      displayName: row.subject_name ?? FORMER_GUEST_NAME,
+      displayName: getAuthorName(row.subject_name, row.subject_role),
       photoUrl: row.subject_photo_url,
       isCurrentGuest: row.subject_status === 'active',
     },
