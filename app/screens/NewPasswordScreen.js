@@ -25,12 +25,12 @@ export default function NewPasswordScreen({ navigation }) {
   async function savePassword({ password }) {
     try {
       await resetPassword({ token, password });
+      showToast('Password changed');
+      setIsPasswordSaved(true);
     } catch (error) {
-      if (error.code === 'invalid_reset_link') setRejectedToken(token);
-      throw error;
+      if (error.code !== 'invalid_reset_link') throw error;
+      setRejectedToken(token);
     }
-    showToast('Password changed');
-    setIsPasswordSaved(true);
   }
 
   // An effect, because the stack has the new session's screens only after the next render.

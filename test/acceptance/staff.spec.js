@@ -46,8 +46,9 @@ test('an invited person signs up from the shared link, and is signed out when re
   await expectHome(staffPage);
   await expect(ownerPage.getByText('No invites waiting')).toBeVisible();
 
-  await getButton(ownerPage, 'Remove Tiago').click();
+  await getButton(ownerPage, /^Tiago/).click();
   await getButton(ownerPage, 'Remove from staff').click();
+  await getButton(ownerPage, 'Yes, remove them').click();
   await expectSignedOut(staffPage);
 });
 

@@ -189,8 +189,9 @@ test('an invite is revoked after a confirmation', async () => {
 test('a staff member is removed after a confirmation', async () => {
   const api = await openStaffManagement({ 'DELETE /staff/tiago': '' });
 
-  await pressButton('Remove Tiago');
+  await pressButton(/Tiago/);
   await pressButton('Remove from staff');
+  await pressButton('Yes, remove them');
 
   expect(api.findRequests('DELETE /staff/tiago')).toHaveLength(1);
 });

@@ -81,6 +81,7 @@ test('staff management and its sheets', async ({ server, openApp }) => {
   const page = await openApp(hostel.owner, 'staff');
   await expect(page.getByText(/^Expires/)).toBeVisible();
   await captureScreen(page, 'staff-management');
+  await captureSheet(page, /^Tiago/, 'staff-member');
   await captureSheet(page, 'Invite someone', 'staff-invite');
   await captureSheet(page, /^Transfer ownership/, 'staff-transfer');
   await captureSheet(page, /^Close the hostel/, 'staff-close-hostel');

@@ -6,7 +6,7 @@ import AppText from '../AppText';
 
 const PLOT_HEIGHT = 120;
 const AXIS_WIDTH = 28;
-const MAX_WEEKDAY_LABEL_COUNT = 7;
+const MAX_LABELLED_BAR_COUNT = 7;
 
 /** Returns the smallest round number that is at least `maxCount` and whose half is an integer. */
 function getAxisMaximum(maxCount) {
@@ -20,30 +20,36 @@ export default function DailyBarChart({ points, tone, label }) {
   const styles = useStyles();
   const axisMaximum = getAxisMaximum(Math.max(...points.map(({ count }) => count)));
   const getHeight = (count) => (count / axisMaximum) * PLOT_HEIGHT;
+  const hasBarLabels = points.length <= MAX_LABELLED_BAR_COUNT;
 
   return (
     <View accessible role="img" aria-label={label} style={styles.chart}>
       <View style={styles.plot}>
         {[0, axisMaximum / 2, axisMaximum].map((tick) => (
           <View key={tick} style={[styles.gridLine, { bottom: getHeight(tick) }]}>
-            <AxisLabel>{tick}</AxisLabel>
+            <ChartLabel>{tick}</ChartLabel>
           </View>
         ))}
         {points.map(({ date, count }) => (
           <View key={date} style={styles.column}>
+            {hasBarLabels && count > 0 && (
+              <ChartLabel weight="bold" color="text" style={[styles.barLabel, { bottom: getHeight(count) }]}>
+                {count}
+              </ChartLabel>
+            )}
             <View style={[styles.bar, { height: getHeight(count), backgroundColor: colors[tone] }]} />
           </View>
         ))}
       </View>
       <View style={styles.dateAxis}>
-        {points.length <= MAX_WEEKDAY_LABEL_COUNT
+        {hasBarLabels
           ? points.map(({ date }) => (
               <View key={date} style={styles.column}>
-                <AxisLabel>{formatDate(date, 'ccc')}</AxisLabel>
+                <ChartLabel>{formatDate(date, 'ccc')}</ChartLabel>
               </View>
             ))
           : [points[0], points[Math.floor(points.length / 2)], points.at(-1)].map(({ date }) => (
-              <AxisLabel key={date}>{formatDate(date, 'd LLL')}</AxisLabel>
+              <ChartLabel key={date}>{formatDate(date, 'd LLL')}</ChartLabel>
             ))}
       </View>
     </View>
@@ -51,7 +57,7 @@ export default function DailyBarChart({ points, tone, label }) {
 }
 
 // The plot has a fixed size, so its labels do not scale. The day-by-day list does.
-function AxisLabel(textProps) {
+function ChartLabel(textProps) {
   return <AppText variant="tiny" color="muted" allowFontScaling={false} {...textProps} />;
 }
 
@@ -67,5 +73,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   column: { flex: 1, alignItems: 'center' },
   bar: { width: '62%', borderTopLeftRadius: RADIUS.sm, borderTopRightRadius: RADIUS.sm },
+  barLabel: { position: 'absolute', paddingHorizontal: 2, backgroundColor: colors.card },
   dateAxis: { flexDirection: 'row', justifyContent: 'space-between', paddingLeft: AXIS_WIDTH },
 }));

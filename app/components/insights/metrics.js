@@ -3,7 +3,7 @@ export const INSIGHT_METRICS = [
   {
     key: 'guestsJoined',
     label: 'Guests joined',
-    description: 'New guests in your hostel’s Bunkside',
+    description: 'With the password or the QR code',
     icon: 'account-multiple-plus-outline',
     tone: 'primary',
   },

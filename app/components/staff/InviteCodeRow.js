@@ -10,7 +10,7 @@ export default function InviteCodeRow() {
       <ListRow
         icon="ticket-confirmation-outline"
         title="I have an invite code"
-        subtitle="Join the staff of a hostel that’s already here"
+        subtitle="Join a hostel’s staff instead"
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && <RedeemInviteSheet onClose={() => setIsSheetOpen(false)} />}

@@ -20,7 +20,7 @@ export default function OwnerRows({ hostel, members }) {
       <ListRow
         icon="crown-outline"
         title="Transfer ownership"
-        subtitle="Hand the hostel to someone on your team"
+        subtitle="Hand it to someone on your team"
         onPress={() => setOpenSheetName('transferOwnership')}
       />
       <ListRow
