@@ -6,6 +6,8 @@ import { readSettings } from '../server/settings.js';
 import { startServer } from '../server/startServer.js';
 import { exitWithError } from '../server/StartupError.js';
 import { ensureDatabase } from './localDatabase.js';
+import { RECEPTIONIST, RIVER_HOUSE, STAFF_PASSWORD } from './seed/hostels.js';
+import { seedDatabase } from './seed/seedDatabase.js';
 import { createTownGeocoder } from './town/geocoder.js';
 import { createTownMapConfig } from './town/mapConfig.js';
 
@@ -37,6 +39,18 @@ function startExpo() {
   );
 }
 
+function printAddressesAndLogins() {
+  console.log(`
+  App      http://${HOST}:${EXPO_PORT}/app/
+  API      http://${HOST}:${PORT}
+  Mailbox  http://127.0.0.1:${MAILBOX_PORT}
+
+  Guest    hostel "${RIVER_HOUSE.details.name}", password ${RIVER_HOUSE.details.password}
+  Owner    ${RIVER_HOUSE.owner.email}, password ${STAFF_PASSWORD}
+  Staff    ${RECEPTIONIST.email}, password ${STAFF_PASSWORD}
+`);
+}
+
 async function startDevelopment() {
   const settings = readSettings({
     DATABASE_URL: await ensureDatabase('bunkside_dev'),
@@ -63,6 +77,8 @@ async function startDevelopment() {
     mapConfig: createTownMapConfig(),
     logOptions: { level: 'warn' },
   });
+  await seedDatabase(server.context);
+  printAddressesAndLogins();
 
   const expo = startExpo();
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => expo.kill());
