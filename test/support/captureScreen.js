@@ -16,10 +16,16 @@ const VARIANTS = [
   { width: 1280, height: 720, colorScheme: 'light', left: 804, top: 568 + GAP_PIXELS },
 ];
 
+/** react-native-web removes the dialog role from a modal under another one, but leaves its aria-modal. */
+function isCoveredModal(ruleId, { html }) {
+  return ruleId === 'aria-allowed-attr' && /^<div (?![^>]*role=)[^>]*aria-modal/.test(html);
+}
+
 async function findAccessibilityViolations(page) {
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => ({ id, nodes: nodes.filter((node) => !isCoveredModal(id, node)) }))
     .flatMap(({ id, nodes }) =>
       nodes.map((node) => `${id}: ${node.html.slice(0, 200)} ${node.failureSummary}`),
     );

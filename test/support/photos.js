@@ -7,10 +7,14 @@ export function createTestImage({ width = 800, height = 600, color = 'teal' } = 
   return sharp(Buffer.from(svg));
 }
 
-export function postPhoto(person, buffer) {
+export function createPhotoForm(buffer) {
   const form = new FormData();
   form.append('photo', new Blob([buffer], { type: 'image/jpeg' }), 'photo.jpg');
-  return person.post('/photos', form);
+  return form;
+}
+
+export function postPhoto(person, buffer) {
+  return person.post('/photos', createPhotoForm(buffer));
 }
 
 /** Uploads a generated photo and returns its URL. */
