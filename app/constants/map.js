@@ -18,5 +18,5 @@ export const PLACE_CATEGORY_STYLES = {
 export const PIN_STYLES = {
   ...PLACE_CATEGORY_STYLES,
   activity: { label: 'Meeting point', icon: 'calendar-star', tone: 'primary' },
-  hostel: { label: 'Your hostel', icon: 'bunk-bed', tone: 'primary' },
+  hostel: { label: 'Your hostel', icon: 'home-variant', tone: 'primary' },
 };

@@ -1,8 +1,9 @@
 import Supercluster from 'supercluster';
 import { ZOOM } from '../constants/map';
 
-// Keeps touch targets apart, and a phone screen under the 100 view annotations that Mapbox recommends.
-const CLUSTER_RADIUS_PIXELS = 48;
+// Mapbox recommends at most 100 marker views. Up to that count, clusters only keep touch targets apart.
+const MAX_SPARSE_PIN_COUNT = 100;
+const CLUSTER_RADIUS_PIXELS = { sparse: 48, crowded: 68 };
 // Markers are also created this fraction beyond each edge, so that a short pan reveals them.
 const VIEWPORT_MARGIN = 0.15;
 
@@ -18,7 +19,8 @@ function expandBounds([west, south, east, north]) {
  * which the cluster splits, or null when it never does.
  */
 export function createClusterFinder(pins) {
-  const index = new Supercluster({ radius: CLUSTER_RADIUS_PIXELS, maxZoom: ZOOM.max }).load(
+  const radius = CLUSTER_RADIUS_PIXELS[pins.length > MAX_SPARSE_PIN_COUNT ? 'crowded' : 'sparse'];
+  const index = new Supercluster({ radius, maxZoom: ZOOM.max }).load(
     pins.map((pin) => ({
       type: 'Feature',
       properties: { pin },

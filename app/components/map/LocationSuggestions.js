@@ -57,8 +57,8 @@ export default function LocationSuggestions({ text, onSelectResult, onSelectCoor
         <ListRow
           key={`${result.label}:${result.area}`}
           icon="map-marker-outline"
-          title={result.label}
-          subtitle={result.area}
+          title={result.name ?? result.label}
+          subtitle={[result.name && result.address, result.area].filter(Boolean).join(', ')}
           actionIcon={null}
           onPress={() => onSelectResult(result)}
         />

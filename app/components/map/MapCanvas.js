@@ -9,7 +9,7 @@ const VIEWPORT_DEBOUNCE_MS = 60;
 /**
  * The app's one map. It loads the platform's MapRenderer on demand and passes it these props:
  * - `camera`: `{ lat, lng, zoom?, bottomPadding? }`. Each new object moves the map.
- * - `markers`: `{ id, lat, lng, element, anchor?: 'bottom', isRaised? }`.
+ * - `markers`: `{ id, lat, lng, element, anchor?, isRaised? }`. `anchor` is center, top or bottom.
  * - `onPress`, `onLongPress`: receive `{ lat, lng }`.
  * - `isInteractive`, and `bottomInset`, the height that the attribution must clear.
  * `availability` is a ready useMapAvailability result. `onViewportChange` receives `{ bounds, zoom }` once

@@ -5,7 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { SPACING } from '../../constants/layout';
 import { CAMERA_DURATION_MS, ZOOM } from '../../constants/map';
 
-const ANCHORS = { center: { x: 0.5, y: 0.5 }, bottom: { x: 0.5, y: 1 } };
+const ANCHORS = { top: { x: 0.5, y: 0 }, center: { x: 0.5, y: 0.5 }, bottom: { x: 0.5, y: 1 } };
 
 function convertToCameraStop({ lat, lng, zoom, bottomPadding = 0 }) {
   return {
@@ -37,7 +37,8 @@ export default function MapRenderer({ accessToken, ...mapProps }) {
 
 function MapboxView({ themeConfig, camera, markers, isInteractive, bottomInset, ...handlers }) {
   const cameraRef = useRef(null);
-  const [initialStop] = useState(() => convertToCameraStop({ zoom: ZOOM.street, ...camera }));
+  // MapView mounts its Camera only after layout, so earlier moves must reach it as the default.
+  const defaultStop = useMemo(() => convertToCameraStop({ zoom: ZOOM.street, ...camera }), [camera]);
   const animationDuration = useReducedMotion() ? 0 : CAMERA_DURATION_MS;
   const styleProps = useMemo(() => {
     const { mapboxStyleUrl, style } = themeConfig;
@@ -77,7 +78,7 @@ function MapboxView({ themeConfig, camera, markers, isInteractive, bottomInset, 
       onDidFinishLoadingMap={handlers.onLoad}
       onMapLoadingError={handlers.onError}
     >
-      <Mapbox.Camera ref={cameraRef} defaultSettings={initialStop} maxZoomLevel={ZOOM.max} />
+      <Mapbox.Camera ref={cameraRef} defaultSettings={defaultStop} maxZoomLevel={ZOOM.max} />
       {markers.map(({ id, lat, lng, element, anchor = 'center', isRaised }) => (
         <Mapbox.MarkerView
           key={id}

@@ -40,7 +40,10 @@ function MapLibreView({ themeConfig: { style }, camera, markers, isInteractive, 
         ref={containerRef}
         style={{ position: 'absolute', inset: 0, '--bottom-inset': `${bottomInset}px` }}
       />
-      {map && markers.map((marker) => <MapLibreMarker key={marker.id} map={map} {...marker} />)}
+      {map &&
+        markers.map((marker) => (
+          <MapLibreMarker key={`${marker.id}:${marker.anchor}`} map={map} {...marker} />
+        ))}
     </>
   );
 }

@@ -47,6 +47,7 @@ export default function PlaceMap({ mapPins, availability, onLongPress, children 
 
   const markers = createMarkers({
     clusters,
+    zoom: viewport?.zoom,
     pointerPins: selectedPin && selectedPin !== hostelPin ? [hostelPin, selectedPin] : [hostelPin],
     userPosition,
     onPressCluster: handleClusterPress,
