@@ -24,6 +24,7 @@ export default function SignupsScreen({ route }) {
   // The sticky bar rises with the keyboard and would cover the search results.
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const list = query.error?.status === 404 ? undefined : query.currentData;
+  const hasActions = list !== undefined && list.activity.status !== 'cancelled' && !isKeyboardVisible;
 
   return (
     <Screen
@@ -35,7 +36,7 @@ export default function SignupsScreen({ route }) {
       ]}
       updatedAt={query.fulfilledTimeStamp}
       headerCard={list && <SignupFigures list={list} />}
-      footer={list && !isKeyboardVisible && <DeskActions list={list} onAdd={() => setIsAdding(true)} />}
+      footer={hasActions && <DeskActions list={list} onAdd={() => setIsAdding(true)} />}
     >
       <QueryState query={query} skeleton={<Skeleton style={styles.skeleton} />}>
         {({ activity, signups }) => (

@@ -103,7 +103,7 @@ test('the guest’s bar', async ({ server, openApp }) => {
   await captureScreen(page, 'signups-bar-full');
 
   await getButton(page, 'Join waiting list').click();
-  await expect(getButton(page, 'Leave waiting list')).toBeEnabled();
+  await expect(getButton(page, 'Leave the list')).toBeEnabled();
   await captureScreen(page, 'signups-bar-waiting');
 
   await owner.post(`${path}/waitlist/${guest.id}/promote`);

@@ -8,7 +8,6 @@ import Row from '../Row';
 export default function DeskActions({ list: { activity, signups }, onAdd }) {
   const isOffline = useIsOffline();
   const [sendConfirmations, isSending] = useSendConfirmations(activity.id);
-  const isReadOnly = isOffline || activity.status === 'cancelled';
   return (
     <Row>
       <Button
@@ -16,11 +15,11 @@ export default function DeskActions({ list: { activity, signups }, onAdd }) {
         label="Send confirmations"
         variant="secondary"
         busy={isSending}
-        disabled={isReadOnly || signups.length === 0}
+        disabled={isOffline || signups.length === 0}
         onPress={sendConfirmations}
         style={styles.button}
       />
-      <Button compact label="Add entry" disabled={isReadOnly} onPress={onAdd} style={styles.button} />
+      <Button compact label="Add entry" disabled={isOffline} onPress={onAdd} style={styles.button} />
     </Row>
   );
 }

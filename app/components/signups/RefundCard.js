@@ -24,20 +24,27 @@ const APPEARANCES_BY_STATUS = {
   kept: { icon: 'cash-check', tone: 'primary' },
 };
 
-const SETTLE_ACTIONS = [
-  { label: 'Kept', status: 'kept', variant: 'secondary' },
-  { label: 'Refunded', status: 'refunded', variant: 'primary' },
-];
-const UNDO_ACTIONS = [{ label: 'Undo', status: 'due', variant: 'text' }];
-
 export default function RefundCard({ refund, currency }) {
   const isOffline = useIsOffline();
   const [updateRefund] = signupApi.useUpdateRefundMutation();
   const [setStatus, isSaving] = useAction((status) => updateRefund({ id: refund.id, status }).unwrap());
   const { icon, tone } = APPEARANCES_BY_STATUS[refund.status];
-  const actions = refund.status === 'due' ? SETTLE_ACTIONS : UNDO_ACTIONS;
+  const isDue = refund.status === 'due';
   const name = getSignerName(refund);
 
+  function renderButton(label, status, variant) {
+    return (
+      <Button
+        compact
+        label={label}
+        variant={variant}
+        disabled={isOffline || isSaving}
+        onPress={() => setStatus(status)}
+      />
+    );
+  }
+
+  // Undo is on another row than Refunded, so that a double tap cannot reach it.
   return (
     <Card padded={false} role="group" aria-label={`Refund for ${name}`}>
       <ListRow
@@ -46,23 +53,18 @@ export default function RefundCard({ refund, currency }) {
         label={REASON_LABELS[refund.reason]}
         title={name}
         subtitle={[refund.email, refund.note].filter(Boolean).join('\n')}
+        trailing={!isDue && renderButton('Undo', 'due', 'text')}
       />
       <Row wrap style={styles.footer}>
         <AppText weight="bold" color={tone} style={styles.amount}>
           {formatMoney(refund.amount, currency)} {refund.status}
         </AppText>
-        <Row>
-          {actions.map(({ label, status, variant }) => (
-            <Button
-              key={status}
-              compact
-              label={label}
-              variant={variant}
-              disabled={isOffline || isSaving}
-              onPress={() => setStatus(status)}
-            />
-          ))}
-        </Row>
+        {isDue && (
+          <Row>
+            {renderButton('Kept', 'kept', 'secondary')}
+            {renderButton('Refunded', 'refunded', 'primary')}
+          </Row>
+        )}
       </Row>
     </Card>
   );

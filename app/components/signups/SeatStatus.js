@@ -17,7 +17,7 @@ function getStatus(state, waitlistPosition) {
     waiting: {
       icon: 'timer-sand',
       tone: 'info',
-      title: `You’re number ${waitlistPosition} in line`,
+      title: `Number ${waitlistPosition} in line`,
       hint: 'We’ll tell you if you get in',
     },
     closed: { icon: 'lock-outline', tone: 'muted', title: 'Sign-up is closed', hint: 'Ask at reception' },

@@ -20,7 +20,7 @@ const BUTTONS_BY_STATE = {
   closed: { ...SIGN_UP_BUTTON, isUnavailable: true },
   cancelled: { ...SIGN_UP_BUTTON, isUnavailable: true },
   ended: { ...SIGN_UP_BUTTON, isUnavailable: true },
-  waiting: { label: 'Leave waiting list', endpointName: 'leaveWaitlist', variant: 'danger' },
+  waiting: { label: 'Leave the list', endpointName: 'leaveWaitlist', variant: 'danger' },
   going: CANCEL_BUTTON,
   goingStarted: { ...CANCEL_BUTTON, isUnavailable: true },
 };
@@ -53,7 +53,7 @@ export default function SignupBar({ activity, now }) {
           </AppText>
           {!isZeroAmount(activity.price) && (
             <AppText variant="tiny" color="muted">
-              Pay at reception
+              per person
             </AppText>
           )}
         </View>

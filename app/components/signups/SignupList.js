@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/layout';
+import { useBottomInset } from '../../hooks/useBottomInset';
 import EmptyState from '../EmptyState';
 import Section from '../Section';
 import { buildFilters, buildListItems, countRecords } from './listItems';
@@ -34,6 +35,7 @@ function EmptyList({ hasRecords, filter }) {
 }
 
 export default function SignupList({ list, now, onEdit }) {
+  const bottomInset = useBottomInset();
   const [query, setQuery] = useState('');
   const [filterLabel, setFilterLabel] = useState(null);
   const filters = buildFilters(list);
@@ -47,7 +49,7 @@ export default function SignupList({ list, now, onEdit }) {
       getItemType={(item) => item.type}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={{ paddingBottom: bottomInset + SPACING.lg }}
       ListHeaderComponent={
         hasRecords && (
           <SignupListHeader
@@ -71,6 +73,5 @@ export default function SignupList({ list, now, onEdit }) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: SPACING.lg },
   item: { paddingHorizontal: SPACING.lg, paddingVertical: 6 },
 });

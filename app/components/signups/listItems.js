@@ -18,7 +18,7 @@ export function buildFilters({ activity, signups, waitlist, refunds }) {
       emptyTitle: 'Everyone is here',
       signups: signups.filter((signup) => !signup.arrived),
     },
-    failedSignups.length > 0 && { label: 'Email failed', signups: failedSignups },
+    !isCancelled && failedSignups.length > 0 && { label: 'Email failed', signups: failedSignups },
     waitlist.length > 0 && { label: 'Waiting', waitlist },
     refunds.length > 0 && { label: 'Refunds', refunds },
   ];

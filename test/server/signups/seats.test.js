@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { MAX_SIGNUPS_PER_ACTIVITY } from '@bunkside/rules/limits.js';
+import { queryRow, runTransaction } from '../../../server/database/queries.js';
+import { signUpGuest } from '../../../server/signups/guestSignup.js';
 import { createGuest, createHostel } from '../../support/factories.js';
 import { createSignupFixture } from '../../support/signups.js';
 import { useTestServer } from '../../support/useTestServer.js';
@@ -38,6 +40,17 @@ describe('a guest signing up', () => {
     );
     const { activity, signups } = await getList();
     assert.deepEqual([activity.signupCount, signups.length], [1, 1]);
+  });
+
+  test('is refused by a full activity without a row lock or a write', async () => {
+    const { hostel, activity } = await createSignupFixture(server, { capacity: 1, signup_count: 1 });
+    const session = { id: (await createGuest(server, hostel)).id, hostelId: hostel.id };
+    const row = await runTransaction(server.pool, async (transaction) => {
+      const signup = signUpGuest({ pool: transaction, clock: server.clock }, session, activity.id);
+      await assert.rejects(signup, { code: 'activity_full' });
+      return queryRow(transaction, 'SELECT pg_current_xact_id_if_assigned() AS transaction_id');
+    });
+    assert.equal(row.transaction_id, null);
   });
 
   test('gets one seat from ten concurrent requests', async () => {
