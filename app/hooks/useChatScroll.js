@@ -2,7 +2,12 @@ import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { useKeyboardOverlapRef } from './useKeyboardOverlapRef';
 
 const END_TOLERANCE = 24;
-const TARGET_VIEW_POSITION = 0.15;
+const TARGET_VIEW_POSITION = 0.2;
+
+// FlashList's own scrollToEnd finishes on a timer, by which time the user may have scrolled up.
+function scrollToContentEnd(list) {
+  list?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+}
 
 /**
  * Keeps a FlashList at its end as rows arrive, until the user scrolls up. When the list is at its end and
@@ -45,7 +50,7 @@ export function useChatScroll({ dividerKey, isVisible }) {
   useLayoutEffect(() => {
     if (!isLaidOut || !isVisible || !isFollowingRef.current) return;
     if (dividerKey) scrollToRow(({ key }) => key === dividerKey);
-    else listRef.current.scrollToEnd({ animated: false });
+    else scrollToContentEnd(listRef.current);
   }, [isLaidOut, isVisible, dividerKey, scrollToRow]);
 
   function handleScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
@@ -61,7 +66,7 @@ export function useChatScroll({ dividerKey, isVisible }) {
   }
 
   function handleResize() {
-    if (isLaidOut && isFollowingRef.current) scrollToEnd();
+    if (isLaidOut && isFollowingRef.current) scrollToContentEnd(listRef.current);
   }
 
   const listProps = {

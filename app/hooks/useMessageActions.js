@@ -8,7 +8,7 @@ import { showToast } from '../services/toast';
 import { refreshStaleHistory } from '../store/chat/history';
 import { useSession } from './useSession';
 
-export const PIN_EXPLANATION = `Pinned for everyone for ${PIN_DURATION_MS / HOUR_MS} hours.`;
+export const PIN_EXPLANATION = `It will be pinned for everyone for ${PIN_DURATION_MS / HOUR_MS} hours.`;
 
 const DELETE_CONFIRMATION = {
   title: 'Delete this message?',

@@ -8,7 +8,7 @@ const MAX_PERSISTED_OUTBOX_ENTRIES = 50;
 const EMPTY_DRAFT = { body: '', broadcast: false, replyTo: null };
 
 const initialState = {
-  /** Consecutive messages, oldest first, that end with the latest one. */
+  /** Contiguous messages, oldest first, that end with the latest one. */
   messages: [],
   pinned: [],
   /** Own messages that the server has not confirmed. A refused one has an `error`. */
@@ -62,6 +62,7 @@ export const chatSlice = createSlice({
     markLive(state, { payload: seq }) {
       state.isLive = true;
       state.seq = seq;
+      // That request's page may predate `seq`, and no replay will cover the difference.
       if (state.request?.hasReplayPosition === false) state.request = null;
     },
     markDisconnected(state) {

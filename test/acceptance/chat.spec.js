@@ -95,13 +95,13 @@ test('a guest who was away for 250 messages and a deletion gets each once, in or
   openApp,
 }) => {
   const { ana, ben, postAsBen } = await createRoom(server);
-  const regretted = await postAsBen('Wrong chat, sorry');
+  const deletedMessage = await postAsBen('Wrong chat, sorry');
   const page = await openApp(ana, 'chat');
   await page.waitForFunction(() => JSON.parse(localStorage['bunkside.cache.chat'] ?? '{}').data?.isSynced);
   await page.goto('about:blank');
 
   await postNumberedMessages(postAsBen, 250);
-  await ben.delete(`/messages/${regretted.id}`);
+  await ben.delete(`/messages/${deletedMessage.id}`);
   await page.goto(`${server.url}/app/chat`);
   await expect(page.getByText('New messages')).toBeInViewport();
   await expect(getMessage(page, 'Note 1.')).toBeInViewport();
@@ -138,7 +138,7 @@ test('neither an older page nor a new message moves what is being read', async (
   await expect(getMessage(page, 'Dinner, anyone?')).toBeInViewport({ ratio: 1 });
 });
 
-test('the tab counts unread messages, and the draft outlasts the tab and a reload', async ({
+test('the tab counts unread messages, and the draft persists across tabs and a reload', async ({
   server,
   openApp,
 }) => {
@@ -158,7 +158,10 @@ test('the tab counts unread messages, and the draft outlasts the tab and a reloa
   await expect(getField(page, 'Message')).toHaveValue('Half a thought');
 });
 
-test('any script stays inside the screen, and markup shows as typed', async ({ server, openApp }) => {
+test('Arabic, Chinese, emoji and unbroken text fit the screen, and markup shows as typed', async ({
+  server,
+  openApp,
+}) => {
   const { ana } = await createRoom(server);
   const page = await openApp(ana, 'chat');
   const bodies = [

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { SPACING } from '../../constants/layout';
+import { RADIUS, SPACING } from '../../constants/layout';
 import { useAction } from '../../hooks/useAction';
 import { loadOlderMessages } from '../../store/chat/history';
 import { selectIsLoadingHistory } from '../../store/chat/selectors';
@@ -27,5 +27,11 @@ export default function HistoryStart() {
 }
 
 const styles = StyleSheet.create({
-  start: { minHeight: 72, alignItems: 'center', justifyContent: 'flex-end', paddingHorizontal: SPACING.xxl },
+  start: {
+    minHeight: 96,
+    paddingTop: RADIUS.panel,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingHorizontal: SPACING.xxl,
+  },
 });

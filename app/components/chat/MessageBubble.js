@@ -60,8 +60,8 @@ export default function MessageBubble({ message, isOwn, handlers }) {
         />
       )}
       <View style={styles.content}>
-        <MessageText body={message.body} color={isGreen ? 'onPrimary' : 'text'} />
-        <AppText variant="tiny" color={isGreen ? 'onPrimary' : 'muted'} style={styles.status}>
+        <MessageText body={message.body} color={isGreen ? 'onHeader' : 'text'} />
+        <AppText variant="tiny" color={isGreen ? 'onHeader' : 'muted'} style={styles.status}>
           {getStatusText(message)}
         </AppText>
       </View>
@@ -80,7 +80,12 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.xl,
     borderWidth: 1,
   },
-  own: { borderTopRightRadius: TAIL_RADIUS, borderColor: colors.primary, backgroundColor: colors.primary },
+  // The dark theme's primary green is too bright for a screen of bubbles.
+  own: {
+    borderTopRightRadius: TAIL_RADIUS,
+    borderColor: colors.transparent,
+    backgroundColor: colors.headerGradient[0],
+  },
   other: { borderTopLeftRadius: TAIL_RADIUS, borderColor: colors.divider, backgroundColor: colors.card },
   broadcast: { borderColor: colors.warning, backgroundColor: colors.warningTint },
   refused: { borderColor: colors.danger, backgroundColor: colors.dangerTint },

@@ -6,7 +6,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardChatScrollView } from 'react-native-keyboard-controller';
 import { useDispatch } from 'react-redux';
-import { SPACING } from '../../constants/layout';
+import { RADIUS, SPACING } from '../../constants/layout';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useChatScroll } from '../../hooks/useChatScroll';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
@@ -34,7 +34,6 @@ export default function MessageList({ rows, now, onOpenSheet }) {
   const [highlightedId, setHighlightedId] = useState(null);
   const data = useMemo(() => [...rows, SPACER_ROW], [rows]);
   const dividerIndex = rows.findLastIndex(({ type }) => type === 'divider');
-  const [initialScrollIndex] = useState(dividerIndex === -1 ? undefined : dividerIndex);
 
   const isVisible = useIsScreenVisible();
   const { listProps, isAtEnd, scrollToRow, scrollToEnd } = useChatScroll({
@@ -91,7 +90,7 @@ export default function MessageList({ rows, now, onOpenSheet }) {
         renderItem={renderRow}
         keyExtractor={({ key }) => key}
         getItemType={({ type }) => type}
-        initialScrollIndex={initialScrollIndex}
+        initialScrollIndex={dividerIndex === -1 ? undefined : dividerIndex}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         ListHeaderComponent={HistoryStart}
         onStartReached={() => dispatch(loadOlderMessages())}
@@ -111,4 +110,8 @@ function ChatScrollView(scrollViewProps) {
   return <KeyboardChatScrollView offset={useBottomInset()} {...scrollViewProps} />;
 }
 
-const styles = StyleSheet.create({ list: { flex: 1 }, spacer: { height: SPACING.md } });
+const styles = StyleSheet.create({
+  // Rows scroll under the header's rounded corners.
+  list: { flex: 1, marginTop: -RADIUS.panel },
+  spacer: { height: SPACING.md },
+});

@@ -1,7 +1,9 @@
 import { View } from 'react-native';
-import { RADIUS, SPACING } from '../../constants/layout';
+import { RADIUS } from '../../constants/layout';
 import { createThemedStyles } from '../../hooks/useTheme';
 import AppText from '../AppText';
+import Icon from '../Icon';
+import Row from '../Row';
 import Touchable from '../Touchable';
 
 /** The quoted message of a reply. Becomes a button when `onPress` is set. */
@@ -20,9 +22,12 @@ export default function Quote({ quote, onPress, style }) {
   const Container = onPress ? Touchable : View;
   return (
     <Container onPress={onPress} style={[styles.quote, style]}>
-      <AppText variant="caption" weight="bold" color="primary" numberOfLines={1}>
-        {quote.authorName}
-      </AppText>
+      <Row gap="xs">
+        <Icon name="format-quote-open" size={16} />
+        <AppText variant="caption" weight="bold" color="primary" numberOfLines={1} style={styles.name}>
+          {quote.authorName}
+        </AppText>
+      </Row>
       <AppText variant="caption" numberOfLines={2}>
         {quote.body}
       </AppText>
@@ -32,12 +37,11 @@ export default function Quote({ quote, onPress, style }) {
 
 const useStyles = createThemedStyles((colors) => ({
   quote: {
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: 10,
     paddingVertical: 6,
     borderRadius: RADIUS.md,
-    borderLeftWidth: 4,
-    borderLeftColor: colors.fieldBorder,
     backgroundColor: colors.primaryTint,
   },
+  name: { flexShrink: 1 },
   removed: { backgroundColor: colors.mutedTint },
 }));
