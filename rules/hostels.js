@@ -6,11 +6,11 @@ import { createCurrencyField } from './money.js';
 import { createPhoneField } from './phone.js';
 import { createPhotoField } from './photos.js';
 import { parseReservationUrl } from './reservationLink.js';
-import { createTimezoneField } from './timezones.js';
 
 export const MAX_CONTACTS_PER_TYPE = 5;
 export const MAX_GUIDE_SECTIONS = 20;
 
+const TIMEZONE_PATTERN = /^[\w/+-]{1,64}$/;
 const WALL_TIME_PATTERN = /^([01]\d|2[0-3]):[0-5]\d$/;
 
 const guideSectionSchema = createSchema({
@@ -25,7 +25,12 @@ export const hostelSchema = createSchema({
   lat: createLatitudeField(),
   lng: createLongitudeField(),
   city: createTextField({ label: 'City', max: 80, required: true }),
-  timezone: createTimezoneField(),
+  // Only the form of the name is checked here. The server checks it against its zone databases.
+  timezone: createField({
+    isValid: (value) => typeof value === 'string' && TIMEZONE_PATTERN.test(value),
+    invalidMessage: 'Choose a time zone from the list',
+    requiredMessage: 'Time zone is required',
+  }),
   currency: createCurrencyField({ required: true }),
   coverPhotoUrl: createPhotoField(),
   phones: createListField({ label: 'Phone numbers', item: createPhoneField(), max: MAX_CONTACTS_PER_TYPE }),

@@ -6,6 +6,7 @@ export const SAMPLE_NIGHT_COUNT = 2;
 const PLACEHOLDER_PATTERN = /\{(checkin|checkout|nights)\}/g;
 // Browsers percent-encode braces in a link that is copied from the address bar.
 const TYPED_PLACEHOLDER_PATTERN = /(?:\{|%7B)(checkin|checkout|nights)(?:\}|%7D)/gi;
+const ISO_DATE_PATTERN = /\b\d{4}-\d{2}-\d{2}\b/g;
 const BRACED_NAME_PATTERN = /\{[\w%-]{1,30}\}/;
 
 /** parseHttpsUrl that also normalizes the known placeholders and refuses unknown ones. */
@@ -19,6 +20,13 @@ export function parseReservationUrl(input) {
     return { error: `${unknownPlaceholder} can’t be filled in. Use {checkin}, {checkout} or {nights}` };
   }
   return { url };
+}
+
+/** Replaces the two dates of a pasted search link with placeholders. Returns null for any other link. */
+export function replaceDatesWithPlaceholders(reservationUrl) {
+  const dates = [...new Set(reservationUrl.match(ISO_DATE_PATTERN))].sort();
+  if (dates.length !== 2 || hasPlaceholders(reservationUrl)) return null;
+  return reservationUrl.replace(ISO_DATE_PATTERN, (date) => (date === dates[0] ? '{checkin}' : '{checkout}'));
 }
 
 export function hasPlaceholders(reservationUrl) {

@@ -1,12 +1,5 @@
 // Reads only the static list of @vvo/tzdb. Its getTimeZones needs Intl features that Hermes lacks.
 import { rawTimeZones } from '@vvo/tzdb';
-import { createEnumField } from './fields.js';
-
-const TIMEZONE_NAMES = ['UTC', ...rawTimeZones.flatMap((zone) => zone.group)];
-
-export function createTimezoneField() {
-  return createEnumField({ label: 'Time zone', values: TIMEZONE_NAMES, required: true });
-}
 
 /** Returns the tzdb entry that lists the IANA name `timezone` or has it as an alias. */
 export function findTimezone(timezone) {

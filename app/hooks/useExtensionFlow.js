@@ -8,9 +8,9 @@ import { useOpenHostelLink } from './useOpenHostelLink';
 
 /**
  * Opens the reservation link. Once the guest is back, `proposedDate` holds the departure date to ask about,
- * until `dismissQuestion` is called or `departureDate` changes.
+ * until `dismissQuestion` is called, `departureDate` changes or the proposed date passes.
  */
-export function useExtensionFlow({ reservationUrl, departureDate }) {
+export function useExtensionFlow({ reservationUrl, departureDate, today }) {
   const dispatch = useDispatch();
   const openHostelLink = useOpenHostelLink();
   // Persisted, because the system can end the app's process while the guest is booking.
@@ -37,7 +37,10 @@ export function useExtensionFlow({ reservationUrl, departureDate }) {
     if (!isAwaitingAppState) setIsBrowserOpen(false);
   });
 
-  const isQuestionDue = !isBrowserOpen && pendingExtension?.previousDate === departureDate;
+  const isQuestionDue =
+    !isBrowserOpen &&
+    pendingExtension?.previousDate === departureDate &&
+    pendingExtension.proposedDate >= today;
   return {
     openReservationLink,
     proposedDate: isQuestionDue ? pendingExtension.proposedDate : null,

@@ -1,7 +1,5 @@
 import { MAX_GUEST_PASSWORD_LENGTH, MIN_GUEST_PASSWORD_LENGTH } from '@bunkside/rules/guestPassword.js';
 import { newHostelSchema } from '@bunkside/rules/hostels.js';
-import { getRegionDefaults } from '@bunkside/rules/regionDefaults.js';
-import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import Button from '../components/Button';
 import TextField from '../components/form/TextField';
@@ -18,29 +16,27 @@ import { useAppForm } from '../hooks/useAppForm';
 import { hostelApi } from '../services/api/hostelApi';
 import { startSession } from '../store/sessionSlice';
 
-function createDefaultValues() {
-  return {
-    name: '',
-    address: '',
-    lat: null,
-    lng: null,
-    city: '',
-    ...getRegionDefaults(new Intl.DateTimeFormat().resolvedOptions().timeZone),
-    password: '',
-    reservationUrl: '',
-    phones: [],
-    emails: [],
-    website: '',
-  };
-}
+const DEFAULT_VALUES = {
+  name: '',
+  address: '',
+  lat: null,
+  lng: null,
+  city: '',
+  timezone: null,
+  currency: null,
+  password: '',
+  reservationUrl: '',
+  phones: [],
+  emails: [],
+  website: '',
+};
 
 export default function CreateHostelScreen() {
   const dispatch = useDispatch();
   const [createHostel] = hostelApi.useCreateHostelMutation();
-  const [defaultValues] = useState(createDefaultValues);
   const form = useAppForm({
     schema: newHostelSchema,
-    defaultValues,
+    defaultValues: DEFAULT_VALUES,
     async onSubmit(values) {
       const { token } = await createHostel(values).unwrap();
       dispatch(startSession({ token }));
@@ -69,7 +65,7 @@ export default function CreateHostelScreen() {
           type="verbatim"
           autoComplete="off"
         />
-        <ReservationLinkField form={form} />
+        <ReservationLinkField form={form} hint="Your booking page. Guests open it to extend their stay." />
       </FormSection>
       <FormSection title="Contacts (optional)">
         <ContactFields form={form} />

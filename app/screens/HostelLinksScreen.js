@@ -3,7 +3,6 @@ import FormSection from '../components/hostelForm/FormSection';
 import HostelFormScreen from '../components/hostelForm/HostelFormScreen';
 import PlaceholderHelp from '../components/hostelForm/PlaceholderHelp';
 import ReservationLinkField from '../components/hostelForm/ReservationLinkField';
-import Notice from '../components/Notice';
 import { useSession } from '../hooks/useSession';
 
 const FIELD_NAMES = ['reservationUrl', 'offerText', 'promoCode', 'reviewUrl'];
@@ -15,15 +14,12 @@ export default function HostelLinksScreen() {
       {(form) => (
         <>
           <FormSection title="Extra nights">
-            <ReservationLinkField form={form} />
+            <ReservationLinkField
+              form={form}
+              hint={isOwner ? '“Extend your stay” opens it.' : 'The owner gets an email when it changes.'}
+              multiline
+            />
             <PlaceholderHelp />
-            {!isOwner && (
-              <Notice
-                tone="muted"
-                icon="email-outline"
-                message="The owner gets an email when this link changes."
-              />
-            )}
           </FormSection>
           <FormSection title="A reason to stay (optional)">
             <TextField

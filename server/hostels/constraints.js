@@ -3,7 +3,7 @@ import { isUniqueViolation } from '../database/errors.js';
 import { queryRow } from '../database/queries.js';
 import { createValidationError, HttpError } from '../http/errors.js';
 
-/** Node and PostgreSQL each have their own zone database, and either can lack a listed name. */
+/** Node and PostgreSQL each have their own zone database, and either can lack `timezone`. */
 export async function assertTimezoneSupported(database, timezone) {
   const databaseZone = await queryRow(database, 'SELECT name FROM pg_timezone_names WHERE name = $1', [
     timezone,

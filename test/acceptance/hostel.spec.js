@@ -43,7 +43,7 @@ test('a guest extends two nights from 31 December and keeps access', async ({ se
 
   server.clock.set('2028-01-02T09:00:00Z');
   await page.reload();
-  await expect(page.getByText('It’s your last day')).toBeVisible();
+  await expect(page.getByText('Last day here')).toBeVisible();
 });
 
 test('the extension question survives a reload', async ({ server, openApp }) => {
@@ -79,6 +79,7 @@ test('an owner creates a hostel and is led to the next steps', async ({ server, 
   await getField(page, 'Hostel name').fill('Lantern House');
   await pickLocation(page, 'Address');
   await expect(getField(page, 'City')).not.toHaveValue('');
+  await expect(getButton(page, 'Time zone: Lisbon, Portugal')).toBeVisible();
   await selectOption(page, { label: 'Time zone', query: 'thailand', optionName: 'Bangkok' });
   await selectOption(page, { label: 'Currency', query: 'thailand', optionName: 'THB' });
   await getField(page, 'Guest password').fill('river42');
@@ -133,13 +134,14 @@ test('reordering contacts keeps a colleague’s edit from the same moment', asyn
   await expect(getButton(page, /^Website/)).toContainText('river.example');
 });
 
-test('staff preview and test a link before saving it', async ({ server, openApp }) => {
+test('staff turn a pasted search link into a dated link and test it', async ({ server, openApp }) => {
   server.clock.set('2027-07-08T12:00:00Z');
   const hostel = await createHostel(server);
   const page = await openApp(await createStaff(server, hostel), 'hostel/links');
-  const expectedUrl = 'https://new.example/?from=2027-07-08&nights=2';
+  const expectedUrl = 'https://new.example/?from=2027-07-08&to=2027-07-10';
 
-  await getField(page, 'Reservation link').fill('HTTPS://new.example/?from={checkin}&nights={nights} ');
+  await getField(page, 'Reservation link').fill('HTTPS://new.example/?from=2027-09-01&to=2027-09-05 ');
+  await getButton(page, 'Use each guest’s dates').click();
   await expect(page.getByText(expectedUrl)).toBeVisible();
   const popup = await openPopup(page, getButton(page, 'Test link'));
   expect(popup.url()).toBe(expectedUrl);

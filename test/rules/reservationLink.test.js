@@ -2,7 +2,12 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { planExtension } from '@bunkside/rules/extension.js';
 import { getDomain } from '@bunkside/rules/httpsUrl.js';
-import { fillPlaceholders, hasPlaceholders, parseReservationUrl } from '@bunkside/rules/reservationLink.js';
+import {
+  fillPlaceholders,
+  hasPlaceholders,
+  parseReservationUrl,
+  replaceDatesWithPlaceholders,
+} from '@bunkside/rules/reservationLink.js';
 
 describe('parseReservationUrl normalizes', () => {
   const cases = [
@@ -71,6 +76,17 @@ test('a repeated placeholder is filled each time', () => {
 
 test('a plain link has no placeholders', () => {
   assert.equal(hasPlaceholders('https://book.example/?checkin=today'), false);
+});
+
+test('the earlier date of a pasted link becomes {checkin}, wherever it stands', () => {
+  assert.equal(
+    replaceDatesWithPlaceholders('https://book.example/?to=2027-09-05#from=2027-09-01'),
+    'https://book.example/?to={checkout}#from={checkin}',
+  );
+});
+
+test('a link with one date gets no placeholders', () => {
+  assert.equal(replaceDatesWithPlaceholders('https://book.example/?campaign=2027-09-01'), null);
 });
 
 test('getDomain drops www and everything after the host', () => {

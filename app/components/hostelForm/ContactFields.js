@@ -1,5 +1,9 @@
+import { Platform } from 'react-native';
 import TextField from '../form/TextField';
 import ContactListField from './ContactListField';
+
+// The iOS phone pad has no space, hyphen or parentheses.
+const PHONE_KEYBOARD_TYPE = Platform.select({ ios: 'numbers-and-punctuation', default: 'phone-pad' });
 
 export default function ContactFields({ form }) {
   return (
@@ -9,7 +13,7 @@ export default function ContactFields({ form }) {
         name="phones"
         label="Phone"
         icon="phone-outline"
-        inputMode="tel"
+        keyboardType={PHONE_KEYBOARD_TYPE}
         placeholder="With the country code"
       />
       <ContactListField

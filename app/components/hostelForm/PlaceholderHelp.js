@@ -2,7 +2,7 @@ import AppText from '../AppText';
 import Notice from '../Notice';
 
 const PLACEHOLDERS = [
-  { name: '{checkin}', meaning: 'the day they were due to leave' },
+  { name: '{checkin}', meaning: 'their first extra night' },
   { name: '{checkout}', meaning: 'their new departure date' },
   { name: '{nights}', meaning: 'the number of extra nights' },
 ];
@@ -12,7 +12,7 @@ export default function PlaceholderHelp() {
     <Notice
       icon="calendar-check-outline"
       title="Open on the right dates"
-      message="Search for any dates on your booking page and paste its link here. Then swap the dates for these words. We fill them in for each guest, as year-month-day."
+      message="Put these in the link and we fill them in for each guest. Dates are written year-month-day."
     >
       {PLACEHOLDERS.map(({ name, meaning }) => (
         <AppText key={name} variant="small">

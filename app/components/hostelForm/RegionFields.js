@@ -1,21 +1,13 @@
-import { listTimezoneOptions } from '@bunkside/rules/timezones.js';
-import { useState } from 'react';
-import CurrencyField from '../form/CurrencyField';
-import SelectField from '../form/SelectField';
+import { lazy, Suspense } from 'react';
+import Skeleton from '../Skeleton';
+
+// Metro moves a module that two lazy screens share into the start-up script. This keeps the zone list out of it.
+const RegionPickers = lazy(() => import('./RegionPickers'));
 
 export default function RegionFields({ form }) {
-  const [timezoneOptions] = useState(() => listTimezoneOptions(form.getValues('timezone')));
   return (
-    <>
-      <SelectField
-        form={form}
-        name="timezone"
-        label="Time zone"
-        hint="For activity times and departure dates."
-        icon="earth"
-        options={timezoneOptions}
-      />
-      <CurrencyField form={form} name="currency" hint="For the prices of new activities." />
-    </>
+    <Suspense fallback={<Skeleton count={2} />}>
+      <RegionPickers form={form} />
+    </Suspense>
   );
 }

@@ -2,6 +2,7 @@ import {
   buildSampleUrl,
   hasPlaceholders,
   parseReservationUrl,
+  replaceDatesWithPlaceholders,
   SAMPLE_NIGHT_COUNT,
 } from '@bunkside/rules/reservationLink.js';
 import { getDatePart } from '@bunkside/rules/time.js';
@@ -33,19 +34,34 @@ function LinkPreview({ reservationUrl }) {
   );
 }
 
-/** The `reservationUrl` field, with a preview while its text is a valid link. */
-export default function ReservationLinkField({ form }) {
+/** The `reservationUrl` field, with a preview while its text is a valid link. Other props go to the TextField. */
+export default function ReservationLinkField({ form, ...fieldProps }) {
   const { url } = parseReservationUrl(useWatch({ control: form.control, name: 'reservationUrl' }));
+  const suggestedUrl = url && replaceDatesWithPlaceholders(url);
   return (
     <>
       <TextField
         form={form}
         name="reservationUrl"
         label="Reservation link"
-        hint="Your booking page. “Extend your stay” opens it."
         placeholder="https://"
         type="url"
+        {...fieldProps}
       />
+      {Boolean(suggestedUrl) && (
+        <Notice
+          tone="warning"
+          icon="calendar-alert-outline"
+          message="This link opens on the same dates for everyone."
+        >
+          <Button
+            label="Use each guest’s dates"
+            variant="secondary"
+            compact
+            onPress={() => form.setValue('reservationUrl', suggestedUrl, { shouldDirty: true })}
+          />
+        </Notice>
+      )}
       {Boolean(url) && <LinkPreview reservationUrl={url} />}
     </>
   );

@@ -15,6 +15,7 @@ export default function StayCard({ hostel, stay, today }) {
   const { openReservationLink, proposedDate, dismissQuestion } = useExtensionFlow({
     reservationUrl: hostel.reservationUrl,
     departureDate,
+    today,
   });
 
   return (

@@ -19,8 +19,7 @@ function getTexts({ phase, remainingNightCount, lastDate }, hasDepartureDate) {
   }
   if (phase === 'departed') return { headline: 'Safe travels', detail: `Your departure was ${dateLabel}` };
   return {
-    headline:
-      phase === 'lastDay' ? 'It’s your last day' : `${formatCount(remainingNightCount, 'night')} left`,
+    headline: phase === 'lastDay' ? 'Last day here' : `${formatCount(remainingNightCount, 'night')} left`,
     detail: `Leaving ${dateLabel}`,
   };
 }
