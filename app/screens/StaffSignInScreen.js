@@ -5,6 +5,7 @@ import AuthScreen from '../components/AuthScreen';
 import Button from '../components/Button';
 import TextField from '../components/form/TextField';
 import ResetRequestSheet from '../components/Modal/ResetRequestSheet';
+import CurrentPasswordField from '../components/staff/CurrentPasswordField';
 import { getNextKeyProps, getSubmitKeyProps } from '../components/staff/returnKeyProps';
 import { SPACING } from '../constants/layout';
 import { useAppForm } from '../hooks/useAppForm';
@@ -24,14 +25,7 @@ export default function StaffSignInScreen({ navigation }) {
   return (
     <AuthScreen title="Staff sign-in" subtitle="Welcome back to the desk.">
       <TextField form={form} name="email" label="Email" type="email" {...getNextKeyProps(form, 'password')} />
-      <TextField
-        form={form}
-        name="password"
-        label="Password"
-        type="password"
-        autoComplete="current-password"
-        {...getSubmitKeyProps(form)}
-      />
+      <CurrentPasswordField form={form} {...getSubmitKeyProps(form)} />
       <Button
         label="Forgotten your password?"
         variant="text"

@@ -3,8 +3,8 @@ import { useAppForm } from '../../hooks/useAppForm';
 import { useSessionMutation } from '../../hooks/useSessionMutation';
 import { accountApi } from '../../services/api/accountApi';
 import { showToast } from '../../services/toast';
-import TextField from '../form/TextField';
 import Notice from '../Notice';
+import CurrentPasswordField from '../staff/CurrentPasswordField';
 import NewPasswordField from '../staff/NewPasswordField';
 import { getNextKeyProps, getSubmitKeyProps } from '../staff/returnKeyProps';
 import FormSheet from './FormSheet';
@@ -22,12 +22,10 @@ export default function ChangePasswordSheet({ onClose }) {
   });
   return (
     <FormSheet visible title="Change password" form={form} submitLabel="Save password" onClose={onClose}>
-      <TextField
+      <CurrentPasswordField
         form={form}
         name="currentPassword"
         label="Current password"
-        type="password"
-        autoComplete="current-password"
         {...getNextKeyProps(form, 'password')}
       />
       <NewPasswordField form={form} {...getSubmitKeyProps(form)} />

@@ -3,8 +3,8 @@ import { useAppForm } from '../../hooks/useAppForm';
 import { useSessionMutation } from '../../hooks/useSessionMutation';
 import { meApi } from '../../services/api/meApi';
 import { showToast } from '../../services/toast';
-import TextField from '../form/TextField';
 import Notice from '../Notice';
+import CurrentPasswordField from '../staff/CurrentPasswordField';
 import FormSheet from './FormSheet';
 
 export default function DeleteAccountSheet({ onClose }) {
@@ -32,13 +32,7 @@ export default function DeleteAccountSheet({ onClose }) {
         title="This can’t be undone"
         message="Your name, email and photo are erased. Activities and places you added stay with the hostel, and your chat messages stay without your name."
       />
-      <TextField
-        form={form}
-        name="password"
-        label="Password"
-        type="password"
-        autoComplete="current-password"
-      />
+      <CurrentPasswordField form={form} />
     </FormSheet>
   );
 }

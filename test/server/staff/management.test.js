@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { queryRows } from '../../../server/database/queries.js';
+import { connectChat } from '../../support/chatClient.js';
 import {
   createAccount,
   createActivity,
@@ -8,9 +8,10 @@ import {
   createHostel,
   createStaff,
 } from '../../support/factories.js';
-import { uploadTestPhoto } from '../../support/photos.js';
-import { getSessionStatus, signInStaff } from '../../support/staffRequests.js';
 import { createHttpClient } from '../../support/httpClient.js';
+import { uploadTestPhoto } from '../../support/photos.js';
+import { findTablesContaining } from '../../support/searchDatabase.js';
+import { getSessionStatus, signInStaff } from '../../support/staffRequests.js';
 import { useTestServer } from '../../support/useTestServer.js';
 
 const server = await useTestServer();
@@ -27,20 +28,6 @@ async function addToStaff(owner, account) {
 
 function closeHostel(hostel, confirmation = hostel.name) {
   return hostel.owner.delete(`/hostels/${hostel.id}`, { confirmation });
-}
-
-async function findTablesContaining(text) {
-  const tables = await queryRows(server.pool, "SELECT tablename FROM pg_tables WHERE schemaname = 'public'");
-  const tableNames = [];
-  for (const { tablename } of tables) {
-    const rows = await queryRows(
-      server.pool,
-      `SELECT FROM ${tablename} record WHERE strpos(record::text, $1) > 0`,
-      [text],
-    );
-    if (rows.length > 0) tableNames.push(tablename);
-  }
-  return tableNames;
 }
 
 test('the staff list holds the hostel’s own staff, owner first', async () => {
@@ -155,10 +142,12 @@ test('closing a hostel leaves no row that refers to it', async () => {
   const activity = await createActivity(server, hostel, { photos: [await uploadTestPhoto(owner)] });
   await guest.post(`/activities/${activity.id}/signup`);
   await owner.post('/invites');
+  const client = await connectChat(server, guest);
+  await client.sendMessage('Hello');
 
   await closeHostel(hostel);
 
-  assert.deepEqual(await findTablesContaining(hostel.id), []);
+  assert.deepEqual(await findTablesContaining(server.pool, hostel.id), []);
 });
 
 test('closing a hostel erases its photo files', async () => {
