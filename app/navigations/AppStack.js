@@ -24,6 +24,13 @@ const ROOT_ROUTE_NAMES = {
 const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 const DOCUMENT_TITLE = { formatter: (options) => [options?.title, 'Bunkside'].filter(Boolean).join(' · ') };
 
+/** The root route comes first, because the navigator falls back on its first screen when the session changes. */
+function listRoutes(kind) {
+  const routes = STACK_ROUTES.filter(({ kinds }) => kinds.includes(kind));
+  const isRoot = ({ name }) => name === ROOT_ROUTE_NAMES[kind];
+  return [...routes.filter(isRoot), ...routes.filter((route) => !isRoot(route))];
+}
+
 /** No form is open right after navigating to the bottom of the stack, so a reload loses nothing. */
 function applyReleaseOnRootScreen(navigationState) {
   if (navigationState.routes.length === 1) applyDownloadedRelease();
@@ -45,14 +52,10 @@ export default function AppStack() {
       onReady={watchForRelease}
       onStateChange={applyReleaseOnRootScreen}
     >
-      <Stack.Navigator
-        initialRouteName={rootRouteName}
-        screenOptions={SCREEN_OPTIONS}
-        screenLayout={renderScreenLayout}
-      >
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={renderScreenLayout}>
         {isMember && <Stack.Screen name="Home" component={HomeTabs} />}
         {/* A new navigationKey removes the screens of the previous session kind from the stack. */}
-        {STACK_ROUTES.filter(({ kinds }) => kinds.includes(kind)).map((route) => (
+        {listRoutes(kind).map((route) => (
           <Stack.Screen
             key={route.name}
             name={route.name}
