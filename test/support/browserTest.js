@@ -1,5 +1,6 @@
 import { test as baseTest, expect } from '@playwright/test';
 import { createStorageState, PHONE_OPTIONS } from './chromium.js';
+import { startFaultProxy } from './faultProxy.js';
 import { startTestServer } from './testServer.js';
 
 // Chromium itself logs refused requests, dropped sockets and software WebGL. The app logs none of these.
@@ -37,6 +38,12 @@ export const test = baseTest.extend({
     const problems = [];
     await use(problems);
     expect(problems).toEqual([]);
+  },
+
+  faultProxy: async ({ server }, use) => {
+    const proxy = await startFaultProxy(server);
+    await use(proxy);
+    proxy.stop();
   },
 
   /** `openApp(person, path, contextOptions)` opens /app/<path> on a new device. A null person is signed out. */
@@ -80,7 +87,7 @@ export function openTab(page, name) {
 export async function openPopup(page, locator) {
   await page
     .context()
-    .route('https://**', (route) => route.fulfill({ contentType: 'text/html', body: 'External page' }));
+    .route(/^https:/, (route) => route.fulfill({ contentType: 'text/html', body: 'External page' }));
   const [popup] = await Promise.all([page.context().waitForEvent('page'), locator.click()]);
   await popup.waitForLoadState();
   return popup;

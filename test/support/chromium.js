@@ -2,8 +2,12 @@ import which from 'which';
 
 export const LAUNCH_OPTIONS = {
   executablePath: which.sync(process.env.CHROMIUM_PATH ?? 'chromium'),
-  // Software WebGL lets the map render on a machine without a GPU.
-  args: ['--enable-unsafe-swiftshader', '--disable-quic'],
+  args: [
+    // Software WebGL lets the map render on a machine without a GPU.
+    '--enable-unsafe-swiftshader',
+    // No host name resolves, so a link that a test forgets to intercept cannot leave the machine.
+    '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+  ],
 };
 
 export const PHONE_OPTIONS = {
