@@ -99,6 +99,27 @@ describe('live connection', () => {
     expect(fakeChatServer.sockets.length).toBeLessThan(10);
   });
 
+  test('session_ended is ignored when a request in flight replaces the token', async () => {
+    let resolveRefresh;
+    const refresh = new Promise((resolve) => (resolveRefresh = resolve));
+    await renderChat({ me: STAFF, routes: { 'POST /session/refresh': () => refresh } });
+    await fakeChatServer.emitFrames({
+      type: 'error',
+      code: 'session_ended',
+      message: 'Please sign in again',
+    });
+    resolveRefresh({ token: `${createFakeToken(STAFF)}-renewed` });
+    await advanceTime(1000);
+    expect(screen.getByText('Message 1')).toBeOnTheScreen();
+  });
+
+  test('a resync frame loads the history again', async () => {
+    const api = await renderChat();
+    api.routes['GET /messages'] = [];
+    await fakeChatServer.emitFrames({ type: 'resync', seq: 2 });
+    expect(screen.getByText('No messages yet')).toBeOnTheScreen();
+  });
+
   test('a stay_ended frame removes the chat', async () => {
     await renderChat();
     await fakeChatServer.emitFrames({ type: 'error', code: 'stay_ended', message: 'Your stay has ended' });
