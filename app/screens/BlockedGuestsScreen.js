@@ -1,6 +1,6 @@
-import AppText from '../components/AppText';
 import Card from '../components/Card';
 import EmptyState from '../components/EmptyState';
+import Notice from '../components/Notice';
 import QueryState from '../components/QueryState';
 import BlockedGuestRow from '../components/safety/BlockedGuestRow';
 import Screen from '../components/Screen';
@@ -18,14 +18,15 @@ function renderBlockedGuests(guests) {
   }
   return (
     <>
+      <Notice
+        icon="eye-off-outline"
+        message="You don’t see each other’s messages or profiles. We haven’t told them."
+      />
       <Card padded={false}>
         {guests.map((guest) => (
           <BlockedGuestRow key={guest.id} guest={guest} />
         ))}
       </Card>
-      <AppText variant="small" color="muted" centered>
-        You don’t see each other’s messages or profiles. We haven’t told them.
-      </AppText>
     </>
   );
 }

@@ -46,7 +46,7 @@ export default function ReportsScreen() {
   return (
     <Screen
       title="Reports"
-      subtitle={reportCount > 0 && `${reportCount} to look at, oldest first`}
+      subtitle={reportCount > 0 && `${reportCount} to look at`}
       scrollable={false}
       updatedAt={query.fulfilledTimeStamp}
     >

@@ -20,7 +20,7 @@ const LOCK_OWN_MEMBERSHIPS = `
           OR stays.status = 'ended'
              AND (lower(stays.display_name) = lower(own.display_name) OR stays.email = own.email)
              AND own.erased_at IS NULL)
-     FOR UPDATE OF stays`;
+     FOR NO KEY UPDATE OF stays`;
 
 const ERASE_PROFILES = `
   UPDATE memberships

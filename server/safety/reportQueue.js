@@ -45,11 +45,11 @@ function formatReport(row, session) {
 
 export async function listReports(database, session) {
   const { hostelId, id, role } = session;
-  const rows = await queryRows(database, `${SELECT_VISIBLE_REPORTS} ORDER BY reports.created_at`, [
-    hostelId,
-    id,
-    role,
-  ]);
+  const rows = await queryRows(
+    database,
+    `${SELECT_VISIBLE_REPORTS} ORDER BY reason = 'danger' DESC, reports.created_at`,
+    [hostelId, id, role],
+  );
   return rows.map((row) => formatReport(row, session));
 }
 

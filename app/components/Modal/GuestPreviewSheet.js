@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useSession } from '../../hooks/useSession';
 import { guestApi } from '../../services/api/guestApi';
 import EmptyState from '../EmptyState';
+import GreetButton from '../profile/GreetButton';
 import GuestDetails from '../profile/GuestDetails';
 import QueryState from '../QueryState';
 import GuestSafetyActions from '../safety/GuestSafetyActions';
@@ -32,7 +33,12 @@ function OpenPreviewSheet({ guestId, onClose }) {
   function renderActions() {
     if (isUnavailable || !guest || guestId === session.id) return null;
     if (session.isStaff) return <StaffSafetyActions guest={guest} onRemoved={onClose} />;
-    return <GuestSafetyActions guest={guest} onReport={() => setIsReporting(true)} onBlocked={onClose} />;
+    return (
+      <>
+        <GreetButton displayName={guest.displayName} onPress={onClose} />
+        <GuestSafetyActions guest={guest} onReport={() => setIsReporting(true)} onBlocked={onClose} />
+      </>
+    );
   }
 
   if (isReporting) return <ReportSheet visible guestId={guestId} onClose={() => setIsReporting(false)} />;

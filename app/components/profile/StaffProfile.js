@@ -35,7 +35,7 @@ export default function StaffProfile({ me }) {
     <>
       <ProfileCard>
         <ProfileHeading id={me.id} name={me.name} photoUrl={me.photoUrl} subtitle={me.email}>
-          <Badge label={isOwner ? 'Owner' : 'Staff'} icon="shield-check" />
+          <Badge label={isOwner ? 'Owner' : 'Staff'} icon="check-decagram" />
         </ProfileHeading>
       </ProfileCard>
       <Section title="Reception">

@@ -1,4 +1,4 @@
-import { formatDate, formatDayAndTime } from '@bunkside/rules/time.js';
+import { formatDayAndTime, formatRelativeDay } from '@bunkside/rules/time.js';
 import { useState } from 'react';
 import { useHostelNow } from '../../hooks/useHostelNow';
 import { useLeaveHostel } from '../../hooks/useLeaveHostel';
@@ -18,8 +18,8 @@ export default function StaySection({ me }) {
       <Card padded={false}>
         <ListRow
           icon="calendar-outline"
-          label="Departure date"
-          title={me.departureDate ? formatDate(me.departureDate, 'cccc d LLLL') : 'Not set'}
+          label="Your departure date"
+          title={me.departureDate ? formatRelativeDay(me.departureDate, now) : 'Not set'}
           subtitle="Only you and staff see this"
           onPress={() => setIsSheetOpen(true)}
         />

@@ -1,7 +1,6 @@
 import { useAction } from '../../hooks/useAction';
 import { safetyApi } from '../../services/api/safetyApi';
 import { showToast } from '../../services/toast';
-import Avatar from '../Avatar';
 import Button from '../Button';
 import ListRow from '../ListRow';
 
@@ -13,7 +12,6 @@ export default function BlockedGuestRow({ guest }) {
   });
   return (
     <ListRow
-      leading={<Avatar id={guest.id} name={guest.displayName} />}
       title={guest.displayName}
       trailing={
         <Button

@@ -35,11 +35,13 @@ export default function ReportActions({ report: { id: reportId, message, subject
   });
 
   const hasMessage = message !== null && !message.deleted;
+  // A guest who has left can still be muted or barred, since they could join again.
+  const canRestrict = subject.role === 'guest' && subject.id !== null;
   const actions = [
     { label: 'Dismiss', variant: 'secondary', runStep: confirmDismissal, deleteMessage: false },
-    subject.isCurrentGuest && { label: 'Mute', variant: 'secondary', runStep: () => muteGuest(subject) },
+    canRestrict && { label: 'Mute', variant: 'secondary', runStep: () => muteGuest(subject) },
     hasMessage && { label: 'Delete message', variant: 'danger', runStep: confirmMessageDeletion },
-    subject.isCurrentGuest && {
+    canRestrict && {
       label: 'Remove guest',
       variant: 'danger',
       runStep: () => removeGuest(subject),
@@ -61,7 +63,7 @@ export default function ReportActions({ report: { id: reportId, message, subject
           />
         ))}
       </Row>
-      {hasMessage && subject.isCurrentGuest && (
+      {hasMessage && canRestrict && (
         <AppText variant="caption" color="muted" centered>
           Mute and Remove also delete the message.
         </AppText>

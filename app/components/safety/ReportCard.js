@@ -33,8 +33,10 @@ export default function ReportCard({ report, now, onOpenProfile }) {
       />
       <Row gap="md">
         <Avatar id={subject.id} name={subject.displayName} photoUrl={subject.photoUrl} />
-        <View style={styles.names}>
-          <AppText weight="bold">{subject.displayName}</AppText>
+        <View style={styles.subject}>
+          <AppText weight="bold" style={styles.name}>
+            {subject.displayName}
+          </AppText>
           <AppText variant="caption" color="muted">
             {describeSubject(report, now)}
           </AppText>
@@ -67,7 +69,8 @@ export default function ReportCard({ report, now, onOpenProfile }) {
 
 const useStyles = createThemedStyles((colors) => ({
   reason: { alignSelf: 'flex-start' },
-  names: { flex: 1 },
+  subject: { flex: 1 },
+  name: { textAlign: 'left' },
   message: {
     padding: SPACING.md,
     borderRadius: RADIUS.lg,

@@ -68,6 +68,13 @@ describe('reporting', () => {
     );
   });
 
+  test('a report of danger goes ahead of older reports', async () => {
+    await reportMessage(reporter);
+    await reporter.post('/reports', { guestId: author.id, reason: 'danger' });
+    const [firstReport] = await listReports();
+    assert.equal(firstReport.reason, 'danger');
+  });
+
   test('a report needs exactly one target', async () => {
     assert.equal((await reportMessage(reporter, { messageId: null })).status, 400);
     assert.equal((await reportMessage(reporter, { guestId: author.id })).status, 400);
