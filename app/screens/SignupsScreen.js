@@ -1,6 +1,7 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useDispatch } from 'react-redux';
 import { formatActivityStart } from '../components/activities/activityLabels';
 import AddSignupSheet from '../components/Modal/AddSignupSheet';
 import EditSignupSheet from '../components/Modal/EditSignupSheet';
@@ -14,10 +15,13 @@ import Skeleton from '../components/Skeleton';
 import { SPACING } from '../constants/layout';
 import { useHostelNow } from '../hooks/useHostelNow';
 import { signupApi } from '../services/api/signupApi';
+import { addRecentList } from '../store/recentSignupLists';
 
 export default function SignupsScreen({ route }) {
+  const { activityId } = route.params;
+  const dispatch = useDispatch();
   const now = useHostelNow();
-  const query = signupApi.useGetSignupsQuery(route.params.activityId);
+  const query = signupApi.useGetSignupsQuery(activityId);
   const [isAdding, setIsAdding] = useState(false);
   const [areOptionsOpen, setAreOptionsOpen] = useState(false);
   const [editedSignup, setEditedSignup] = useState(null);
@@ -25,6 +29,10 @@ export default function SignupsScreen({ route }) {
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const list = query.error?.status === 404 ? undefined : query.currentData;
   const hasActions = list !== undefined && list.activity.status !== 'cancelled' && !isKeyboardVisible;
+
+  useEffect(() => {
+    if (query.isSuccess) dispatch(addRecentList(activityId));
+  }, [activityId, dispatch, query.isSuccess]);
 
   return (
     <Screen

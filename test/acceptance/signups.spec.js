@@ -135,3 +135,22 @@ test('the downloaded CSV is UTF-8 with a byte order mark', async ({ server, open
 
   expect(await readDownload(page, getButton(page, /Export as CSV/))).toMatch(/^\uFEFFName,.*\r\nZoë 田中,/);
 });
+
+test('a list that staff opened earlier stays current and is readable offline', async ({
+  server,
+  openApp,
+}) => {
+  const { owner, activity, postEntry } = await createSignupFixture(server);
+  const page = await openApp(owner, `activities/${activity.id}`);
+  await getButton(page, 'Sign-ups').click();
+  await expect(page.getByText('No sign-ups yet')).toBeVisible();
+  await page.goBack();
+  await expect(page.getByText('No sign-ups yet')).toHaveCount(0);
+  await postEntry({ name: 'Benedikt' });
+  await page.waitForFunction(() => localStorage.getItem('bunkside.cache.api')?.includes('Benedikt'));
+
+  await page.context().setOffline(true);
+  await getButton(page, 'Sign-ups').click();
+
+  await expect(getPaidSwitch(page, 'Benedikt')).toBeDisabled();
+});
