@@ -57,7 +57,7 @@ function getCapacityWarning(updates) {
   );
   if (!update) return undefined;
   const { signupCount, capacity, startAt } = update.activity;
-  return `${formatDate(startAt)} is over capacity (${signupCount}/${capacity}). Nobody has lost their place.`;
+  return `${formatDate(startAt)} is over capacity (${signupCount}/${capacity}). Nobody has lost their seat.`;
 }
 
 /**

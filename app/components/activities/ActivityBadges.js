@@ -16,12 +16,11 @@ const BADGES = {
 function listBadges(activity, now) {
   const status = getCurrentStatus(activity, now);
   if (status !== 'published') return [BADGES[status]];
-  const isStarted = hasStarted(activity, now);
   return [
     activity.signedUp && BADGES.going,
     activity.waitlistPosition && BADGES.waiting,
-    isStarted && BADGES.happeningNow,
-    !isStarted && activity.lastMinute && BADGES.lastMinute,
+    hasStarted(activity, now) && BADGES.happeningNow,
+    activity.lastMinute && BADGES.lastMinute,
     isFull(activity) && BADGES.full,
   ].filter(Boolean);
 }

@@ -12,7 +12,7 @@ function describeAvailability(activity) {
   if (!activity.signupOpen) return 'Not taking sign-ups';
   if (activity.capacity === null) return 'Room for everyone';
   const freeSeatCount = countFreeSeats(activity);
-  return freeSeatCount > 0 ? `${formatCount(freeSeatCount, 'place')} left` : 'No places left';
+  return freeSeatCount > 0 ? `${formatCount(freeSeatCount, 'seat')} left` : 'All seats taken';
 }
 
 /** The time and the count. Staff also get the price, which guests have in their sign-up bar. */

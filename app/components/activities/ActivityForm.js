@@ -69,7 +69,7 @@ export default function ActivityForm({ title, activity, defaultValues }) {
           />
         </Card>
       </Section>
-      <Section title="Price and places">
+      <Section title="Price and seats">
         <Card>
           <PriceAndCapacityFields form={form} activity={activity} />
         </Card>

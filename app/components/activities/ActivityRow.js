@@ -6,6 +6,7 @@ import AppText from '../AppText';
 import Cover from '../art/Cover';
 import Card from '../Card';
 import Icon from '../Icon';
+import Row from '../Row';
 import ActivityBadges from './ActivityBadges';
 import { formatActivityStart, formatSignupCount } from './activityLabels';
 
@@ -27,9 +28,14 @@ export default function ActivityRow({ activity, now }) {
         <AppText variant="small" color="muted">
           {formatActivityStart(activity, now)}
         </AppText>
-        <AppText variant="small" weight="semibold" color="primary">
-          {`${formatPrice(price, currency)} · ${formatSignupCount(activity)}`}
-        </AppText>
+        <Row wrap style={styles.figures}>
+          <AppText variant="small" weight="bold" color="primary">
+            {formatPrice(price, currency)}
+          </AppText>
+          <AppText variant="small" color="muted">
+            {formatSignupCount(activity)}
+          </AppText>
+        </Row>
         <ActivityBadges activity={activity} now={now} style={styles.badges} />
       </View>
       <Icon name="chevron-right" color="muted" />
@@ -41,5 +47,6 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md },
   cover: { alignSelf: 'flex-start', width: 72, height: 72, borderRadius: RADIUS.md },
   texts: { flex: 1, gap: 2 },
+  figures: { rowGap: 0 },
   badges: { marginTop: SPACING.xs },
 });

@@ -9,22 +9,25 @@ import QueryState from '../QueryState';
 // FlashList's default keeps the first visible row in place, which hides an activity inserted above it.
 const SCROLL_ANCHORING = { disabled: true };
 
-/** A refreshable list of the Activities tab. Until `query` has data, it shows `skeleton` or the error. */
-export default function BoardList({ query, skeleton, ...listProps }) {
+/** A refreshable list of the Activities tab. Without items, it shows `skeleton`, the error or `emptyState`. */
+export default function BoardList({ query, skeleton, emptyState, data = [], ...listProps }) {
   const paddingBottom = useBottomInset() + SPACING.xxl;
   const [refresh, isRefreshing] = useAction(() => query.refetch());
   const contentStyle = { paddingTop: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom };
 
-  if (!query.currentData) {
+  if (data.length === 0) {
     return (
       <ScrollView tabIndex={0} contentContainerStyle={[styles.grow, contentStyle]}>
-        <QueryState query={query} skeleton={skeleton} />
+        <QueryState query={query} skeleton={skeleton}>
+          {() => emptyState}
+        </QueryState>
       </ScrollView>
     );
   }
   return (
     <Entrance style={styles.fill}>
       <FlashList
+        data={data}
         contentContainerStyle={contentStyle}
         keyExtractor={getItemKey}
         ItemSeparatorComponent={Separator}

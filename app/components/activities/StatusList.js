@@ -34,7 +34,7 @@ export default function StatusList({ status, now }) {
       data={query.currentData?.pages.flat()}
       renderItem={({ item }) => <ActivityRow activity={item} now={now} />}
       onEndReached={loadNextPage}
-      ListEmptyComponent={<EmptyState tone="muted" {...EMPTY_STATES[status]} />}
+      emptyState={<EmptyState tone="muted" {...EMPTY_STATES[status]} />}
       ListFooterComponent={query.isFetchingNextPage ? <Skeleton count={1} style={styles.footer} /> : null}
     />
   );

@@ -35,7 +35,7 @@ export default function UpcomingList({ query, now, isMineOnly, onCreate, onShowA
       data={items}
       getItemType={getItemType}
       renderItem={renderItem}
-      ListEmptyComponent={
+      emptyState={
         isMineOnly ? <NoOwnActivities onShowAll={onShowAll} /> : <NoActivities onCreate={onCreate} />
       }
     />

@@ -12,8 +12,11 @@ function describeSigners({ signupCount }) {
   return `${formatCount(signupCount, 'person has', 'people have')} signed up.`;
 }
 
-async function askScope(activity, verb) {
-  if (activity.seriesId === null) return 'single';
+/** Resolves with the scope in which to apply `changes`. */
+export async function askScope(activity, changes) {
+  const isOnlyAddingDates = Object.keys(changes).every((name) => name === 'repeat');
+  if (activity.seriesId === null || isOnlyAddingDates) return 'single';
+  const verb = VERBS_BY_STATUS[changes.status] ?? 'Change';
   return askChoice({
     title: `${verb} which dates?`,
     message: `This activity repeats. You’re looking at ${formatDate(activity.startAt)}.`,
@@ -27,8 +30,8 @@ async function askScope(activity, verb) {
 
 function confirmLowerCapacity(activity, capacity) {
   return confirmAction({
-    title: 'Fewer places than sign-ups',
-    message: `${describeSigners(activity)} With a capacity of ${capacity}, they all keep their place, but nobody else can sign up.`,
+    title: 'Fewer seats than sign-ups',
+    message: `${describeSigners(activity)} With a capacity of ${capacity}, they all keep their seat, but nobody else can sign up.`,
     confirmLabel: 'Lower capacity',
     cancelLabel: DISMISS_LABEL,
   });
@@ -51,7 +54,7 @@ function askCancelOptions(activity, scope) {
     variant: 'danger',
   });
   return askChoice({
-    title: scope === 'following' ? 'Cancel these dates?' : 'Cancel this activity?',
+    title: scope === 'following' ? 'Cancel this and all later dates?' : 'Cancel this activity?',
     message: [notification, refundNote, 'This can’t be undone.'].filter(Boolean).join(' '),
     choices: notification
       ? [createChoice('Cancel and email them', true), createChoice('Cancel without email', false)]
@@ -75,20 +78,13 @@ async function askMoveOptions(activity, scope) {
 }
 
 /** Resolves with the `{ scope, emailSigners? }` to send together with `changes`. */
-export async function askUpdateOptions(activity, changes) {
-  const changedNames = Object.keys(changes);
-  const isOnlyAddingDates = changedNames.every((name) => name === 'repeat');
-  const scope = isOnlyAddingDates
-    ? 'single'
-    : await askScope(activity, VERBS_BY_STATUS[changes.status] ?? 'Change');
-  if (!scope) return null;
+export async function askUpdateOptions(activity, changes, scope) {
   if (changes.status === 'cancelled') return askCancelOptions(activity, scope);
 
   const needsCapacityWarning = 'capacity' in changes && isOverCapacity({ ...activity, ...changes });
   if (needsCapacityWarning && !(await confirmLowerCapacity(activity, changes.capacity))) return null;
 
-  const isMove =
-    activity.status === 'published' && changedNames.some((name) => MOVE_FIELD_NAMES.includes(name));
+  const isMove = activity.status === 'published' && MOVE_FIELD_NAMES.some((name) => name in changes);
   return isMove ? askMoveOptions(activity, scope) : { scope };
 }
 
@@ -100,14 +96,12 @@ function describeDeletion(activity, scope) {
   return `${describeSigners(activity)} They’ll be told in the chat. To email them, cancel it instead.`;
 }
 
-/** Resolves with the `{ scope }` of a confirmed deletion. */
-export async function askDeleteOptions(activity) {
-  const scope = await askScope(activity, 'Delete');
-  if (!scope) return null;
-  return askChoice({
-    title: scope === 'following' ? 'Delete these dates?' : 'Delete this activity?',
+export function confirmDeletion(activity, scope) {
+  return confirmAction({
+    title: scope === 'following' ? 'Delete this and all later dates?' : 'Delete this activity?',
     message: `${describeDeletion(activity, scope)} This can’t be undone.`,
-    choices: [{ label: 'Delete', value: { scope }, variant: 'danger' }],
+    confirmLabel: 'Delete for good',
     cancelLabel: 'Keep it',
+    destructive: true,
   });
 }
