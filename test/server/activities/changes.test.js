@@ -90,7 +90,7 @@ describe('editing', () => {
     const activity = await addActivity(staff, { capacity: 5 });
     await signUpNewGuests(server, activity, 3);
     const { body } = await putActivity(staff, activity, { capacity: 2 });
-    assert.equal(body.warning, 'Sat 10 Jul is over capacity (3/2). Nobody has lost their place.');
+    assert.equal(body.warning, 'Sat 10 Jul is over capacity (3/2). Nobody has lost their seat.');
     assert.equal(body.signupCount, 3);
   });
 
