@@ -10,6 +10,7 @@ import { placeApi } from '../services/api/placeApi';
 import { sessionApi } from '../services/api/sessionApi';
 import { tagCrashReports } from '../services/crashReports';
 import { startSession } from '../store/sessionSlice';
+import RecentSignupLists from './signups/RecentSignupLists';
 
 /** Runs the background work of the current session. Renders nothing. */
 export default function SessionEffects() {
@@ -38,7 +39,7 @@ function OpenSessionEffects() {
   useEffect(() => {
     if (staffPosition) refreshToken(store);
   }, [store, staffPosition]);
-  return null;
+  return <RecentSignupLists />;
 }
 
 async function refreshToken({ dispatch, getState }) {

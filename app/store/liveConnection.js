@@ -1,3 +1,4 @@
+import { ALL_TOPICS } from '@bunkside/rules/topics.js';
 import { addListener, isAnyOf } from '@reduxjs/toolkit';
 import { baseApi } from '../services/api/baseApi';
 import { openChatSocket } from '../services/chatSocket';
@@ -15,8 +16,6 @@ import {
 import { checkConnection } from './checkConnection';
 import { selectIsOffline } from './networkSlice';
 import { applyAccessError, selectSession } from './sessionSlice';
-
-const TOPICS = ['me', 'hostel', 'activities', 'signups', 'places', 'guests', 'staff', 'reports'];
 
 /** Connects the store to the server's socket. Returns `{ reconnect, stop }`. */
 export function startLiveConnection({ dispatch, getState }) {
@@ -65,7 +64,7 @@ export function startLiveConnection({ dispatch, getState }) {
     dispatch(receiveChatEvents(replayedEvents.splice(0)));
     dispatch(markLive(seq));
     // "changed" frames are not replayed. That includes those between the first HTTP reads and the first "ready".
-    dispatch(baseApi.util.invalidateTags(TOPICS));
+    dispatch(baseApi.util.invalidateTags(ALL_TOPICS));
     dispatch(refreshStaleHistory());
     const unconfirmedEntries = getState().chat.outbox.filter(({ error }) => !error);
     unconfirmedEntries.forEach(sendOutboxEntry);

@@ -1,10 +1,8 @@
+import { MEMBER_TOPICS } from '@bunkside/rules/topics.js';
 import { encodeFrame } from './Connection.js';
 
 // A burst of changes, such as a rush of sign-ups, causes one refetch per client.
 const COALESCE_DELAY_MS = 100;
-const MEMBER_TOPICS = ['me', 'hostel', 'activities', 'places', 'guests'];
-const STAFF_TOPICS = ['signups', 'staff', 'reports'];
-export const ALL_TOPICS = [...MEMBER_TOPICS, ...STAFF_TOPICS];
 
 function mayReceiveTopic({ kind }, topic) {
   if (kind === 'waitingGuest') return topic === 'me';

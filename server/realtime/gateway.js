@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_SOCKET_FRAME_BYTES } from '@bunkside/rules/limits.js';
+import { ALL_TOPICS } from '@bunkside/rules/topics.js';
 import { WebSocketServer } from 'ws';
-import { ALL_TOPICS, createChangeFanout } from './changeFanout.js';
+import { createChangeFanout } from './changeFanout.js';
 import { startChangeListener } from './changeListener.js';
 import { Connection } from './Connection.js';
 import { createFrameHandler } from './frameHandler.js';

@@ -8,7 +8,9 @@ const BROWSER_MESSAGE_PATTERN =
   /^Failed to load resource|^WebSocket connection to|GL Driver Message|^Service Worker registration blocked/;
 
 function recordProblems(context, problems) {
-  context.on('weberror', (webError) => problems.push(`Uncaught: ${webError.error().stack}`));
+  context.on('weberror', (webError) =>
+    problems.push(`Uncaught: ${webError.error().stack || webError.error().message}`),
+  );
   context.on('console', (message) => {
     const isProblem =
       ['error', 'warning'].includes(message.type()) && !BROWSER_MESSAGE_PATTERN.test(message.text());

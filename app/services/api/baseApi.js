@@ -1,3 +1,4 @@
+import { ALL_TOPICS } from '@bunkside/rules/topics.js';
 import { createApi } from '@reduxjs/toolkit/query/react';
 import { setOffline } from '../../store/networkSlice';
 import { applyAccessError } from '../../store/sessionSlice';
@@ -20,8 +21,7 @@ async function runQuery(request, { dispatch, getState }) {
 
 export const baseApi = createApi({
   baseQuery: runQuery,
-  // A tag is named after the topic of the socket's "changed" frame that invalidates it.
-  tagTypes: ['me', 'hostel', 'activities', 'signups', 'places', 'guests', 'staff', 'reports'],
+  tagTypes: ALL_TOPICS,
   keepUnusedDataFor: 24 * 60 * 60,
   refetchOnMountOrArgChange: true,
   refetchOnFocus: true,
