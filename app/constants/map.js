@@ -1,4 +1,4 @@
-export const ZOOM = { neighbourhood: 15, street: 16, max: 19 };
+export const ZOOM = { world: 0, neighbourhood: 15, street: 16, max: 19 };
 export const CAMERA_DURATION_MS = 400;
 
 /** Keyed by a place's category. */

@@ -29,7 +29,12 @@ function forwardEvents(map, callHandler) {
     if (!isOnMarker) callHandler(handlerName, convertToPoint(event));
   };
   function reportViewport() {
-    callHandler('onViewportChange', { bounds: map.getBounds().toArray().flat(), zoom: map.getZoom() });
+    const { lat, lng } = map.getCenter().wrap();
+    callHandler('onViewportChange', {
+      center: { lat, lng },
+      bounds: map.getBounds().toArray().flat(),
+      zoom: map.getZoom(),
+    });
   }
 
   map.on('click', createPressListener('onPress'));

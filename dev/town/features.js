@@ -150,7 +150,7 @@ function createWaterfront() {
     createArea('park', [traceEllipse([-2.65, -5.38], 0.6, 0.28)]),
     createArea('pier', piers),
     createLine({ kind: 'ferry' }, traceSegment([1.16, -4.2], [9, -12])),
-    createLabel('waterLabel', 'Sardine Bay', [0.3, -4.65]),
+    createLabel('waterLabel', 'Sardine Bay', [0.3, -5.25]),
   ];
 }
 

@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 import { Linking, Platform } from 'react-native';
 import Toast from 'react-native-simple-toast';
+import { chooseMarkerAnchor } from '../../app/services/mapGeometry';
 import { createClusterFinder } from '../../app/services/pinClusters';
 import { GUEST, STAFF } from '../support/app/meFixtures';
 import { fillField, pressButton, renderApp } from '../support/app/renderApp';
@@ -101,6 +102,23 @@ test('Directions on a pin’s card opens the device’s maps app', async () => {
       android: 'geo:0,0?q=38.7125,-9.141(City%20Museum)',
     }),
   );
+});
+
+test('a filter whose places are out of view zooms out', async () => {
+  const distantBar = { ...MUSEUM, id: 'bar-id', category: 'bar', lat: 38.75 };
+  await renderMap(GUEST, { 'GET /places': [MUSEUM, distantBar] });
+  await fireMapEvent('mapIdle', MAP_STATE);
+  await screen.findByRole('button', { name: 'City Museum, Museum' });
+  await pressButton('Bars 1');
+  expect(Mapbox.Camera.setCamera.mock.lastCall[0].zoomLevel).toBeCloseTo(10.9, 1);
+});
+
+test.each([
+  ['at a pointer’s tip', { lat: 0, lng: 0 }, 'top'],
+  ['behind a pointer’s head', { lat: 0.0007, lng: 0.0001 }, 'left'],
+  ['clear of every pointer', { lat: 0, lng: 0.001 }, 'center'],
+])('a marker %s gets an anchor that keeps it visible', (description, point, expectedAnchor) => {
+  expect(chooseMarkerAnchor(point, [{ lat: 0, lng: 0 }], 15)).toBe(expectedAnchor);
 });
 
 test('location is requested only by Locate me, which moves the camera', async () => {

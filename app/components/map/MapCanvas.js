@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { createThemedStyles, useTheme } from '../../hooks/useTheme';
 
 // Both renderers also report errors, such as one missing tile, beside a successful load.
@@ -9,11 +9,11 @@ const VIEWPORT_DEBOUNCE_MS = 60;
 /**
  * The app's one map. It loads the platform's MapRenderer on demand and passes it these props:
  * - `camera`: `{ lat, lng, zoom?, bottomPadding? }`. Each new object moves the map.
- * - `markers`: `{ id, lat, lng, element, anchor?, isRaised? }`. `anchor` is center, top or bottom.
+ * - `markers`: `{ id, lat, lng, element, anchor?, isRaised? }`. `anchor` is "center" or a side.
  * - `onPress`, `onLongPress`: receive `{ lat, lng }`.
  * - `isInteractive`, and `bottomInset`, the height that the attribution must clear.
- * `availability` is a ready useMapAvailability result. `onViewportChange` receives `{ bounds, zoom }` once
- * the camera rests, where `bounds` is `[west, south, east, north]`.
+ * `availability` is a ready useMapAvailability result. Once the camera rests, `onViewportChange` receives
+ * `{ center, zoom, bounds }`, where `bounds` is `[west, south, east, north]`.
  */
 export default function MapCanvas({
   availability,
@@ -24,7 +24,7 @@ export default function MapCanvas({
   ...rendererProps
 }) {
   const { config, reportFailure } = availability;
-  const { scheme } = useTheme();
+  const { colors, scheme } = useTheme();
   const styles = useStyles();
   const [rendererModule, setRendererModule] = useState(null);
   const [loadState, setLoadState] = useState('loading');
@@ -50,6 +50,7 @@ export default function MapCanvas({
   const MapRenderer = rendererModule?.default;
   return (
     <View testID="map" aria-busy={loadState !== 'loaded'} style={[styles.canvas, style]}>
+      {!MapRenderer && <ActivityIndicator aria-label="Loading the map" color={colors.primary} />}
       {MapRenderer && (
         <MapRenderer
           accessToken={config.accessToken}
@@ -67,5 +68,5 @@ export default function MapCanvas({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  canvas: { overflow: 'hidden', backgroundColor: colors.mutedTint },
+  canvas: { justifyContent: 'center', overflow: 'hidden', backgroundColor: colors.mutedTint },
 }));

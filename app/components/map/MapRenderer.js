@@ -5,7 +5,13 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { SPACING } from '../../constants/layout';
 import { CAMERA_DURATION_MS, ZOOM } from '../../constants/map';
 
-const ANCHORS = { top: { x: 0.5, y: 0 }, center: { x: 0.5, y: 0.5 }, bottom: { x: 0.5, y: 1 } };
+const ANCHORS = {
+  center: { x: 0.5, y: 0.5 },
+  top: { x: 0.5, y: 0 },
+  right: { x: 1, y: 0.5 },
+  bottom: { x: 0.5, y: 1 },
+  left: { x: 0, y: 0.5 },
+};
 
 function convertToCameraStop({ lat, lng, zoom, bottomPadding = 0 }) {
   return {
@@ -53,8 +59,9 @@ function MapboxView({ themeConfig, camera, markers, isInteractive, bottomInset, 
     });
   }, [camera, animationDuration]);
 
-  function reportViewport({ properties: { bounds, zoom } }) {
-    handlers.onViewportChange({ bounds: [...bounds.sw, ...bounds.ne], zoom });
+  function reportViewport({ properties: { center, bounds, zoom } }) {
+    const [lng, lat] = center;
+    handlers.onViewportChange({ center: { lat, lng }, bounds: [...bounds.sw, ...bounds.ne], zoom });
   }
 
   return (

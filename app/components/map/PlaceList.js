@@ -26,7 +26,7 @@ export default function PlaceList({ pins, scrollKey, hasPlaces, availability, on
     >
       <Button
         label="Try again"
-        variant="secondary"
+
         compact
         style={styles.retry}
         onPress={availability.retry}
@@ -70,5 +70,5 @@ function EmptyPlaceList({ hasPlaces, onAddPlace }) {
 
 const styles = StyleSheet.create({
   notice: { marginHorizontal: SPACING.lg, marginBottom: SPACING.md },
-  retry: { alignSelf: 'flex-start' },
+  retry: { alignSelf: 'flex-start', marginTop: SPACING.xs },
 });

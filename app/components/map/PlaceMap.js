@@ -25,9 +25,8 @@ export default function PlaceMap({ mapPins, availability, onLongPress, children 
   const [openCluster, setOpenCluster] = useState(null);
   const [cardHeight, setCardHeight] = useState(0);
   const paddingBottom = bottomInset + ATTRIBUTION_HEIGHT;
-  const [camera, moveCamera] = useMapCamera({
-    hostelPin,
-    selectedPin,
+  const [camera, moveCamera] = useMapCamera(mapPins, {
+    viewport,
     bottomPadding: Math.max(0, paddingBottom + cardHeight - TOP_COVERED_HEIGHT),
   });
   const findClusters = useMemo(() => createClusterFinder(visiblePins), [visiblePins]);
