@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../constants/layout';
 import { useAction } from '../../hooks/useAction';
 import { safetyApi } from '../../services/api/safetyApi';
 import { showToast } from '../../services/toast';
@@ -20,9 +22,12 @@ export default function BlockedGuestRow({ guest }) {
           variant="secondary"
           compact
           busy={isUnblocking}
+          style={styles.button}
           onPress={handleUnblock}
         />
       }
     />
   );
 }
+
+const styles = StyleSheet.create({ button: { marginVertical: SPACING.md } });

@@ -1,8 +1,6 @@
-import { StyleSheet } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { useBlockGuest } from '../../hooks/useBlockGuest';
-import Button from '../Button';
-import Row from '../Row';
+import ButtonRow from '../ButtonRow';
 
 /** What one guest can do about another. */
 export default function GuestSafetyActions({ guest, onReport, onBlocked }) {
@@ -10,27 +8,9 @@ export default function GuestSafetyActions({ guest, onReport, onBlocked }) {
   const [handleBlock, isBlocking] = useAction(async () => {
     if (await blockGuest(guest)) onBlocked();
   });
-  return (
-    <Row wrap>
-      <Button
-        label="Report"
-        icon="flag-outline"
-        variant="secondary"
-        compact
-        style={styles.button}
-        onPress={onReport}
-      />
-      <Button
-        label="Block"
-        icon="cancel"
-        variant="danger"
-        compact
-        busy={isBlocking}
-        style={styles.button}
-        onPress={handleBlock}
-      />
-    </Row>
-  );
+  const buttons = [
+    { label: 'Report', icon: 'flag-outline', onPress: onReport },
+    { label: 'Block', icon: 'cancel', variant: 'danger', busy: isBlocking, onPress: handleBlock },
+  ];
+  return <ButtonRow buttons={buttons} />;
 }
-
-const styles = StyleSheet.create({ button: { flexGrow: 1 } });

@@ -1,12 +1,10 @@
-import { StyleSheet } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { useMuteGuest } from '../../hooks/useMuteGuest';
 import { useRemoveGuest } from '../../hooks/useRemoveGuest';
 import { safetyApi } from '../../services/api/safetyApi';
 import { confirmAction } from '../../services/confirm';
 import AppText from '../AppText';
-import Button from '../Button';
-import Row from '../Row';
+import ButtonRow from '../ButtonRow';
 
 function confirmDismissal() {
   return confirmAction({
@@ -37,32 +35,25 @@ export default function ReportActions({ report: { id: reportId, message, subject
   const hasMessage = message !== null && !message.deleted;
   // A guest who has left can still be muted or barred, since they could join again.
   const canRestrict = subject.role === 'guest' && subject.id !== null;
-  const actions = [
-    { label: 'Dismiss', variant: 'secondary', runStep: confirmDismissal, deleteMessage: false },
-    canRestrict && { label: 'Mute', variant: 'secondary', runStep: () => muteGuest(subject) },
-    hasMessage && { label: 'Delete message', variant: 'danger', runStep: confirmMessageDeletion },
+  const upholdReport = (runStep) => resolveAfter(runStep, { deleteMessage: hasMessage });
+  const buttons = [
+    { label: 'Dismiss', onPress: () => resolveAfter(confirmDismissal, { deleteMessage: false }) },
+    canRestrict && { label: 'Mute', onPress: () => upholdReport(() => muteGuest(subject)) },
+    hasMessage && {
+      label: 'Delete message',
+      variant: 'danger',
+      onPress: () => upholdReport(confirmMessageDeletion),
+    },
     canRestrict && {
       label: 'Remove guest',
       variant: 'danger',
-      runStep: () => removeGuest(subject),
+      onPress: () => upholdReport(() => removeGuest(subject)),
     },
-  ].filter(Boolean);
+  ];
 
   return (
     <>
-      <Row wrap style={styles.row}>
-        {actions.map(({ label, variant, runStep, deleteMessage = hasMessage }) => (
-          <Button
-            key={label}
-            label={label}
-            variant={variant}
-            compact
-            disabled={isResolving}
-            style={styles.button}
-            onPress={() => resolveAfter(runStep, { deleteMessage })}
-          />
-        ))}
-      </Row>
+      <ButtonRow buttons={buttons} disabled={isResolving} />
       {hasMessage && canRestrict && (
         <AppText variant="caption" color="muted" centered>
           Mute and Remove also delete the message.
@@ -71,8 +62,3 @@ export default function ReportActions({ report: { id: reportId, message, subject
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { alignItems: 'stretch' },
-  button: { flexGrow: 1, flexBasis: '40%' },
-});

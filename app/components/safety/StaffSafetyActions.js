@@ -1,13 +1,11 @@
 import { formatDayAndTime } from '@bunkside/rules/time.js';
-import { StyleSheet } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { useHostelNow } from '../../hooks/useHostelNow';
 import { useMuteGuest } from '../../hooks/useMuteGuest';
 import { useRemoveGuest } from '../../hooks/useRemoveGuest';
 import { safetyApi } from '../../services/api/safetyApi';
-import Button from '../Button';
+import ButtonRow from '../ButtonRow';
 import Notice from '../Notice';
-import Row from '../Row';
 
 /** What staff can do about a guest. */
 export default function StaffSafetyActions({ guest, onRemoved }) {
@@ -23,6 +21,20 @@ export default function StaffSafetyActions({ guest, onRemoved }) {
     if (await removeGuest(guest)) onRemoved();
   });
 
+  const muteButton = isMuted
+    ? { label: 'Unmute', icon: 'volume-high' }
+    : { label: 'Mute', icon: 'volume-off' };
+  const buttons = [
+    { ...muteButton, busy: isTogglingMute, onPress: toggleMute },
+    {
+      label: 'Remove',
+      icon: 'account-remove-outline',
+      variant: 'danger',
+      busy: isRemoving,
+      onPress: handleRemove,
+    },
+  ];
+
   return (
     <>
       {isMuted && (
@@ -32,28 +44,7 @@ export default function StaffSafetyActions({ guest, onRemoved }) {
           message={`Mute ends: ${formatDayAndTime(guest.mutedUntil, now)}`}
         />
       )}
-      <Row wrap>
-        <Button
-          label={isMuted ? 'Unmute' : 'Mute'}
-          icon={isMuted ? 'volume-high' : 'volume-off'}
-          variant="secondary"
-          compact
-          busy={isTogglingMute}
-          style={styles.button}
-          onPress={toggleMute}
-        />
-        <Button
-          label="Remove"
-          icon="account-remove-outline"
-          variant="danger"
-          compact
-          busy={isRemoving}
-          style={styles.button}
-          onPress={handleRemove}
-        />
-      </Row>
+      <ButtonRow buttons={buttons} />
     </>
   );
 }
-
-const styles = StyleSheet.create({ button: { flexGrow: 1 } });
