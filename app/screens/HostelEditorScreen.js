@@ -61,7 +61,7 @@ export default function HostelEditorScreen({ navigation }) {
   }
 
   return (
-    <Screen title="Edit hostel" subtitle="Guests see changes straight away">
+    <Screen title="Edit hostel" subtitle="Guests see changes at once">
       <Section title="On the Info tab">{renderRows(STAFF_ROWS)}</Section>
       {isOwner && <Section title="Owner only">{renderRows(OWNER_ROWS)}</Section>}
     </Screen>

@@ -38,6 +38,13 @@ function mockBrowserSession() {
   return () => resolveSession({ type: 'cancel' });
 }
 
+async function reportExtension() {
+  const closeBrowser = mockBrowserSession();
+  await pressButton('Extend your stay');
+  await act(async () => closeBrowser());
+  await pressButton('Yes, I extended');
+}
+
 describe('Extend your stay', () => {
   test('check 12: passes a plain link to expo-web-browser unchanged', async () => {
     await renderApp({ me: GUEST });
@@ -66,12 +73,15 @@ describe('Extend your stay', () => {
 
   test('sends the confirmed departure date', async () => {
     const api = await renderApp({ me: GUEST, routes: { 'POST /me/extension': '' } });
-    const closeBrowser = mockBrowserSession();
-    await pressButton('Extend your stay');
-    await act(async () => closeBrowser());
-    await pressButton('Yes, I extended');
+    await reportExtension();
     await pressButton('Confirm new date');
     expect(api.findRequests('POST /me/extension')[0].body).toEqual({ departureDate: '2027-07-13' });
+  });
+
+  test('asks for the hostel password past the 30-night cap', async () => {
+    await renderApp({ me: { ...GUEST, maxDepartureDate: GUEST.departureDate } });
+    await reportExtension();
+    expect(await screen.findByLabelText('Hostel password')).toBeOnTheScreen();
   });
 
   test('asks nothing when the device has no browser', async () => {

@@ -1,3 +1,4 @@
+import { pickChangedValues } from '@bunkside/rules/changedValues.js';
 import { hostelSchema } from '@bunkside/rules/hostels.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -46,9 +47,4 @@ function HostelForm({ title, hostel, fieldNames, children }) {
       {children(form)}
     </Screen>
   );
-}
-
-function pickChangedValues(values, initialValues) {
-  const isChanged = ([name, value]) => JSON.stringify(value) !== JSON.stringify(initialValues[name]);
-  return Object.fromEntries(Object.entries(values).filter(isChanged));
 }
