@@ -4,6 +4,7 @@ import { queryRow, queryRows } from '../database/queries.js';
 import { HttpError } from '../http/errors.js';
 
 const PUBLIC_COLUMNS = 'id, name, city, address';
+const SEARCH_TEXT = `name_key || ' ' || city_key`;
 const MAX_SEARCH_RESULTS = 20;
 
 function escapeLikePattern(text) {
@@ -15,15 +16,15 @@ export function searchHostels(database, query) {
   const pattern = escapeLikePattern(foldText(query));
   const wordPatterns = pattern.split(' ').map((word) => `%${word}%`);
   // One condition per word, because the trigram index does not serve LIKE ALL (array).
-  const wordConditions = wordPatterns.map((_, index) => `name_key || ' ' || city_key LIKE $${index + 2}`);
-  const buildSelect = (conditions) =>
-    `(SELECT ${PUBLIC_COLUMNS} FROM hostels WHERE listed AND ${conditions.join(' AND ')}
-       ORDER BY name_key, city_key LIMIT ${MAX_SEARCH_RESULTS})`;
+  const wordConditions = wordPatterns.map((_, index) => `${SEARCH_TEXT} LIKE $${index + 2}`).join(' AND ');
+  // Ordering the second branch by name_key would make the planner scan that index instead of the trigram one.
   return queryRows(
     database,
-    `${buildSelect(['name_key LIKE $1'])}
+    `(SELECT ${PUBLIC_COLUMNS} FROM hostels WHERE listed AND name_key LIKE $1
+       ORDER BY name_key, city_key LIMIT ${MAX_SEARCH_RESULTS})
      UNION ALL
-     ${buildSelect(['name_key NOT LIKE $1', ...wordConditions])}
+     (SELECT ${PUBLIC_COLUMNS} FROM hostels WHERE listed AND name_key NOT LIKE $1 AND ${wordConditions}
+       ORDER BY ${SEARCH_TEXT} LIMIT ${MAX_SEARCH_RESULTS})
      LIMIT ${MAX_SEARCH_RESULTS}`,
     [`${pattern}%`, ...wordPatterns],
   );
