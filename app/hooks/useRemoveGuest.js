@@ -5,7 +5,7 @@ import { showToast } from '../services/toast';
 import { useSession } from './useSession';
 
 const REMOVE_CHOICE = { label: 'Remove guest', value: 'remove', variant: 'danger' };
-const REMOVE_AND_SECURE_CHOICE = { label: 'Remove and open Guest access', value: 'removeAndSecure' };
+const REMOVE_AND_SECURE_CHOICE = { label: 'Remove and review access', value: 'removeAndSecure' };
 
 /** Returns `async ({ id, displayName })`, which asks for confirmation and resolves with true once removed. */
 export function useRemoveGuest() {
@@ -17,10 +17,9 @@ export function useRemoveGuest() {
     const choice = await askChoice({
       title: `Remove ${displayName}?`,
       message:
-        'Their stay ends now, and their device is barred until you undo it in Guests.\n\n' +
-        'Another phone or a private tab counts as a new device. To really keep someone out, ' +
-        `${isOwner ? '' : 'ask the owner to '}change the guest password, which also replaces the QR code, ` +
-        'or have reception approve new guests.',
+        'This ends their stay and bars their device until you undo it. ' +
+        'They could still return in a private tab: to stop that, ' +
+        `${isOwner ? '' : 'ask the owner to '}change the guest password or switch on approval.`,
       choices: isOwner ? [REMOVE_CHOICE, REMOVE_AND_SECURE_CHOICE] : [REMOVE_CHOICE],
     });
     if (!choice) return false;

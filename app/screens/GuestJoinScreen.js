@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import PasswordJoin from '../components/access/PasswordJoin';
 import ScanResult from '../components/access/ScanResult';
 import { useJoinKey } from '../hooks/useJoinKey';
@@ -8,6 +8,7 @@ import { clearJoinKey } from '../services/joinLink';
 
 export default function GuestJoinScreen({ navigation }) {
   const { kind } = useSession();
+  const [initialKind] = useState(kind);
   const joinKey = useJoinKey();
   const hasOpenSession = kind !== 'signedOut' && kind !== 'endedGuest';
   const shouldClose = hasOpenSession && !joinKey;
@@ -15,8 +16,9 @@ export default function GuestJoinScreen({ navigation }) {
   useEffect(() => navigation.addListener('beforeRemove', clearJoinKey), [navigation]);
   useFocusEffect(
     useCallback(() => {
-      if (shouldClose) navigation.popToTop();
-    }, [navigation, shouldClose]),
+      // When the session kind changes, AppStack removes this screen itself.
+      if (shouldClose && kind === initialKind) navigation.popToTop();
+    }, [navigation, shouldClose, kind, initialKind]),
   );
 
   if (shouldClose) return null;

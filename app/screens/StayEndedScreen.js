@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
+import departurePicture from '../assets/departure.svg';
 import HeroScreen from '../components/access/HeroScreen';
 import Button from '../components/Button';
 import DeleteDataSheet from '../components/Modal/DeleteDataSheet';
@@ -27,6 +28,7 @@ export default function StayEndedScreen({ navigation }) {
 
   return (
     <HeroScreen
+      picture={departurePicture}
       title="Your stay has ended"
       message="Safe travels! Still here, or at your next hostel? Ask reception for the QR code or the password."
     >

@@ -1,17 +1,20 @@
-import { useDispatch } from 'react-redux';
+import { useEffect } from 'react';
+import { useStore } from 'react-redux';
+import receptionPicture from '../assets/reception.svg';
 import HeroScreen from '../components/access/HeroScreen';
 import Button from '../components/Button';
 import Notice from '../components/Notice';
 import { useAction } from '../hooks/useAction';
 import { meApi } from '../services/api/meApi';
 import { confirmAction } from '../services/confirm';
-import { endSession } from '../store/sessionSlice';
+import { showToast } from '../services/toast';
+import { endSession, selectSession } from '../store/sessionSlice';
 
 // The socket reports the approval. Polling covers networks that block WebSockets.
 const POLLING_INTERVAL_MS = 20_000;
 
 export default function WaitingScreen() {
-  const dispatch = useDispatch();
+  const store = useStore();
   const { data: me } = meApi.useGetMeQuery(undefined, { pollingInterval: POLLING_INTERVAL_MS });
   const [deleteMyData] = meApi.useDeleteMyDataMutation();
   const [withdrawRequest, isWithdrawing] = useAction(async () => {
@@ -24,11 +27,20 @@ export default function WaitingScreen() {
     });
     if (!isConfirmed) return;
     await deleteMyData({}).unwrap();
-    dispatch(endSession());
+    store.dispatch(endSession());
   });
+
+  useEffect(() => {
+    // A declined request unmounts this screen, and the next one does not know why the stay ended.
+    return () => {
+      const isDeclined = selectSession(store.getState()).kind === 'endedGuest';
+      if (isDeclined) showToast('Reception couldn’t let you in. Please ask at the desk.');
+    };
+  }, [store]);
 
   return (
     <HeroScreen
+      picture={receptionPicture}
       title="Waiting for reception"
       message={`${me?.hostelName ?? 'Your hostel'} checks each new guest. You’ll go straight in as soon as they say yes.`}
     >

@@ -1,3 +1,4 @@
+import welcomePicture from '../assets/welcome.svg';
 import HeroScreen from '../components/access/HeroScreen';
 import Button from '../components/Button';
 import { useResumeScan } from '../hooks/useJoinKey';
@@ -6,8 +7,9 @@ export default function WelcomeScreen({ navigation }) {
   useResumeScan();
   return (
     <HeroScreen
-      title="Checked in? Come and say hello."
-      message="Chat with your hostel, join tonight’s plans and find the places that staff love."
+      picture={welcomePicture}
+      title={'Checked in?\nCome and say hi.'}
+      message="Chat with your hostel, join tonight’s plans and find the best places nearby."
     >
       <Button
         label="I'm a guest"

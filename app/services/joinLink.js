@@ -35,3 +35,6 @@ export function clearJoinKey() {
   if (IS_BROWSER) window.history.replaceState(window.history.state, '', window.location.pathname);
   setJoinKey(null);
 }
+
+// Opening a join link in a tab that already shows Join changes only the fragment, which React Navigation ignores.
+if (IS_BROWSER) window.addEventListener('hashchange', () => captureJoinKey(window.location.pathname));

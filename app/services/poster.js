@@ -37,7 +37,7 @@ function buildStyles({ regularFontUrl, boldFontUrl }) {
       margin: 0 1mm 1mm; padding: 9mm 8mm 7mm; border-radius: 9mm; background: ${COLORS.card}; text-align: center; }
     h2 { font-size: 25pt; }
     section p { color: ${COLORS.muted}; }
-    figure { width: 78mm; height: 78mm; padding: 2mm; border: 1.2mm solid ${COLORS.primary}; border-radius: 8mm; }
+    figure { width: 78mm; height: 78mm; padding: 3mm; border: 1.2mm solid ${COLORS.primary}; border-radius: 8mm; }
     ol { display: flex; gap: 4mm; width: 100%; list-style: none; }
     li { flex: 1; padding: 4mm; border-radius: 5mm; background: ${COLORS.primaryTint}; font-size: 11.5pt; }
     li b { display: block; width: 9mm; margin: 0 auto 2mm; border-radius: 50%; line-height: 9mm;

@@ -51,7 +51,7 @@ export default function GuestStaySheet({ guest, now, onClose }) {
       <Row gap="lg">
         <Avatar id={id} name={displayName} photoUrl={guest.photoUrl} size={60} />
         <View style={styles.details}>
-          <AppText selectable weight="medium">
+          <AppText selectable variant="small" weight="semibold">
             {guest.email ?? 'No email given'}
           </AppText>
           <AppText

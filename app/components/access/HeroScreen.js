@@ -1,18 +1,18 @@
+import { Image } from 'expo-image';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACING } from '../../constants/layout';
 import { createThemedStyles } from '../../hooks/useTheme';
 import AppText from '../AppText';
 import Logo from '../art/Logo';
-import WelcomePicture from '../art/WelcomePicture';
 import Entrance from '../Entrance';
 import Gradient from '../Gradient';
 import OfflineBanner from '../OfflineBanner';
 import Row from '../Row';
 import StatusBarBackdrop from '../StatusBarBackdrop';
 
-/** The frame of the screens outside a stay: the picture takes the height that the panel leaves. */
-export default function HeroScreen({ title, message, children }) {
+/** The frame of the screens outside a stay: the image source `picture` takes the height that the panel leaves. */
+export default function HeroScreen({ picture, title, message, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
@@ -27,9 +27,7 @@ export default function HeroScreen({ title, message, children }) {
               Bunkside
             </AppText>
           </Row>
-          <View style={styles.pictureArea}>
-            <WelcomePicture style={styles.picture} />
-          </View>
+          <Image source={picture} accessibilityLabel="" contentFit="contain" style={styles.picture} />
         </Gradient>
         <View style={[styles.panel, { paddingBottom: insets.bottom + SPACING.xl }]}>
           <Entrance style={styles.body}>
@@ -54,8 +52,7 @@ const useStyles = createThemedStyles((colors) => ({
   content: { flexGrow: 1 },
   hero: { flexGrow: 1, paddingHorizontal: SPACING.xxl, paddingBottom: RADIUS.panel + SPACING.sm },
   logoDisc: { padding: SPACING.sm, borderRadius: RADIUS.full, backgroundColor: colors.white },
-  pictureArea: { flexGrow: 1, minHeight: 120, marginHorizontal: -SPACING.lg },
-  picture: { position: 'absolute', width: '100%', height: '100%', aspectRatio: undefined },
+  picture: { flexGrow: 1, minHeight: 120, marginHorizontal: -SPACING.lg },
   panel: {
     marginTop: -RADIUS.panel,
     padding: SPACING.xxl,
