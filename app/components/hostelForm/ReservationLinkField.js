@@ -56,7 +56,6 @@ export default function ReservationLinkField({ form, ...fieldProps }) {
         >
           <Button
             label="Use each guest’s dates"
-            variant="secondary"
             compact
             onPress={() => form.setValue('reservationUrl', suggestedUrl, { shouldDirty: true })}
           />
