@@ -2,6 +2,7 @@
 import { mixed } from 'yup';
 import { activitySchema, getActivityDefaults } from './activities.js';
 import { getWallDurationMs, isMultiDay, shiftWallTime } from './activitySchedule.js';
+import { pickChangedValues } from './changedValues.js';
 import { createBooleanField, createDateField, createField } from './fields.js';
 import { isZeroAmount } from './money.js';
 import { addDays, countDaysBetween, DAY_MS, getDatePart, getTimePart } from './time.js';
@@ -104,8 +105,7 @@ export function buildActivityBody({ startDate, startTime, endDate, endTime, isRe
 export function buildActivityChanges(initialValues, values) {
   const initialBody = buildActivityBody(activityFormSchema.cast(initialValues));
   const body = buildActivityBody(values);
-  const isChanged = ([name, value]) => JSON.stringify(value) !== JSON.stringify(initialBody[name]);
-  const changes = Object.fromEntries(Object.entries(body).filter(isChanged));
+  const changes = pickChangedValues(body, initialBody);
   // The server would move an omitted endAt together with startAt.
   return changes.startAt ? { ...changes, endAt: body.endAt } : changes;
 }

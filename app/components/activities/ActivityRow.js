@@ -6,7 +6,6 @@ import AppText from '../AppText';
 import Cover from '../art/Cover';
 import Card from '../Card';
 import Icon from '../Icon';
-import Row from '../Row';
 import ActivityBadges from './ActivityBadges';
 import { formatActivityStart, formatSignupCount } from './activityLabels';
 
@@ -28,14 +27,14 @@ export default function ActivityRow({ activity, now }) {
         <AppText variant="small" color="muted">
           {formatActivityStart(activity, now)}
         </AppText>
-        <Row wrap style={styles.figures}>
+        <View style={styles.figures}>
           <AppText variant="small" weight="bold" color="primary">
             {formatPrice(price, currency)}
           </AppText>
           <AppText variant="small" color="muted">
             {formatSignupCount(activity)}
           </AppText>
-        </Row>
+        </View>
         <ActivityBadges activity={activity} now={now} style={styles.badges} />
       </View>
       <Icon name="chevron-right" color="muted" />
@@ -47,6 +46,6 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md },
   cover: { alignSelf: 'flex-start', width: 72, height: 72, borderRadius: RADIUS.md },
   texts: { flex: 1, gap: 2 },
-  figures: { rowGap: 0 },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
   badges: { marginTop: SPACING.xs },
 });

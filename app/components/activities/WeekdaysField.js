@@ -1,5 +1,4 @@
 import { useController } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 import Chip from '../Chip';
 import FieldFrame from '../form/FieldFrame';
 import Row from '../Row';
@@ -20,7 +19,7 @@ export default function WeekdaysField({ form, name, label }) {
 
   return (
     <FieldFrame label={label} error={fieldState.error?.message}>
-      <Row wrap style={styles.chips}>
+      <Row wrap gap="xs">
         {WEEKDAYS.map((weekday) => (
           <Chip
             key={weekday}
@@ -40,5 +39,3 @@ export default function WeekdaysField({ form, name, label }) {
     </FieldFrame>
   );
 }
-
-const styles = StyleSheet.create({ chips: { rowGap: 0 } });
