@@ -1,6 +1,6 @@
 import js from '@eslint/js';
-import expoConfig from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import expoConfig from 'eslint-config-expo/flat.js';
 import globals from 'globals';
 
 const PRODUCT_DIRECTORIES = ['./app', './server', './rules'];
@@ -14,6 +14,7 @@ export default defineConfig([
     languageOptions: { ecmaVersion: 'latest' },
     rules: {
       'import/named': 'error',
+      'import/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true } }],
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],

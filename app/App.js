@@ -2,7 +2,6 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import AppFrame from './components/AppFrame';
@@ -12,6 +11,7 @@ import SessionEffects from './components/SessionEffects';
 import { FONT_ASSETS } from './constants/typography';
 import { ThemeProvider } from './hooks/useTheme';
 import AppStack from './navigations/AppStack';
+import { KeyboardProvider } from './services/keyboard';
 import { createStore } from './store/createStore';
 
 SplashScreen.preventAutoHideAsync();

@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { MAX_CONTENT_WIDTH, SHADOWS } from '../constants/layout';
 import { createThemedStyles } from '../hooks/useTheme';
 
@@ -7,9 +6,9 @@ import { createThemedStyles } from '../hooks/useTheme';
 export default function AppFrame({ children }) {
   const styles = useStyles();
   return (
-    <GestureHandlerRootView style={styles.window}>
+    <View style={styles.window}>
       <View style={styles.column}>{children}</View>
-    </GestureHandlerRootView>
+    </View>
   );
 }
 

@@ -17,9 +17,9 @@ export default function AppText({
       maxFontSizeMultiplier={2}
       style={[
         styles[variant],
+        centered ? styles.centered : styles.leading,
         { color: colors[color] },
         weight && { fontFamily: FONT_FAMILIES[weight] },
-        centered && styles.centered,
         style,
       ]}
       {...textProps}
@@ -27,4 +27,9 @@ export default function AppText({
   );
 }
 
-const styles = StyleSheet.create({ ...TEXT_VARIANTS, centered: { textAlign: 'center' } });
+const styles = StyleSheet.create({
+  ...TEXT_VARIANTS,
+  // Keeps a name in a right-to-left script aligned with the rest of its row.
+  leading: { textAlign: 'left' },
+  centered: { textAlign: 'center' },
+});

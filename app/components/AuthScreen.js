@@ -1,8 +1,8 @@
 import { useWindowDimensions, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SHADOWS, SPACING } from '../constants/layout';
 import { createThemedStyles } from '../hooks/useTheme';
+import { KeyboardAwareScrollView } from '../services/keyboard';
 import AppText from './AppText';
 import Logo from './art/Logo';
 import BackButton from './BackButton';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { HEADER_OVERLAP, SPACING } from '../constants/layout';
 import { useBottomInset } from '../hooks/useBottomInset';
+import { KeyboardAwareScrollView } from '../services/keyboard';
 import Entrance from './Entrance';
 import Header from './Header';
 import StatusBarBackdrop from './StatusBarBackdrop';

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { RADIUS, SHADOWS, SPACING } from '../constants/layout';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { createThemedStyles } from '../hooks/useTheme';
+import { KeyboardStickyView } from '../services/keyboard';
 
 /** The bottom bar that holds a screen's main button. It rises with the keyboard. */
 export default function StickyBar({ children }) {

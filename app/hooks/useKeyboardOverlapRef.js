@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { KeyboardEvents } from 'react-native-keyboard-controller';
+import { KeyboardEvents } from '../services/keyboard';
 import { useBottomInset } from './useBottomInset';
 
 /** Returns a ref to the height that the fully open keyboard covers above the tab bar, and otherwise 0. */

@@ -1,6 +1,5 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useDispatch } from 'react-redux';
 import { formatActivityStart } from '../components/activities/activityLabels';
 import AddSignupSheet from '../components/Modal/AddSignupSheet';
@@ -15,6 +14,7 @@ import Skeleton from '../components/Skeleton';
 import { SPACING } from '../constants/layout';
 import { useHostelNow } from '../hooks/useHostelNow';
 import { signupApi } from '../services/api/signupApi';
+import { useKeyboardState } from '../services/keyboard';
 import { addRecentList } from '../store/recentSignupLists';
 
 export default function SignupsScreen({ route }) {

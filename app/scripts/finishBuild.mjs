@@ -1,5 +1,5 @@
 // Adds the service worker and precompressed copies to the output of `expo export`.
-import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
@@ -14,6 +14,9 @@ async function writeCompressedCopies(path) {
   await writeFile(`${path}.br`, await promisify(brotliCompress)(content));
   await writeFile(`${path}.gz`, await promisify(gzip)(content));
 }
+
+// public/app holds the dev server's copy of the map files.
+await rm(join(BUILD_DIRECTORY, 'app'), { recursive: true, force: true });
 
 const indexPath = join(BUILD_DIRECTORY, 'index.html');
 const indexHtml = await readFile(indexPath, 'utf8');

@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../../constants/layout';
 import { createThemedStyles } from '../../hooks/useTheme';
+import { KeyboardAvoidingView } from '../../services/keyboard';
 import { recordSheetDismissal, waitForSheetDismissal } from '../../services/sheetDismissal';
 import AppText from '../AppText';
 import Entrance from '../Entrance';

@@ -1,8 +1,8 @@
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { SPACING } from '../../constants/layout';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { useUnreadCount } from '../../hooks/useUnreadCount';
+import { KeyboardStickyView } from '../../services/keyboard';
 import Button from '../Button';
 import IconButton from '../IconButton';
 

@@ -37,7 +37,7 @@ function stopPropagation(event) {
 }
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1, maxWidth: '100%' },
+  text: { textAlign: 'auto', flexShrink: 1, maxWidth: '100%' },
   emoji: { fontSize: 36, lineHeight: 46 },
   link: { fontFamily: FONT_FAMILIES.semibold, textDecorationLine: 'underline' },
 });
