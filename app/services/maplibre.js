@@ -7,6 +7,7 @@ const VENDOR_PATH = '/app/vendor';
 const MOUSE_HOLD_MS = 500;
 
 export const STYLE_SHEET_URL = `${VENDOR_PATH}/maplibre-gl.css`;
+export const LOGO_STYLE_SHEET_URL = `${VENDOR_PATH}/mapbox-gl.css`;
 
 function convertToPoint({ lngLat }) {
   const { lat, lng } = lngLat.wrap();

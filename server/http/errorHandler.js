@@ -28,7 +28,7 @@ export function convertToHttpError(error) {
 export function registerErrorHandler(server) {
   server.setErrorHandler((error, request, reply) => {
     const { status, code, message, details } = convertToHttpError(error);
-    if (status >= 500) request.log.error({ err: error }, 'request failed');
+    if (status >= 500 && !(error instanceof HttpError)) request.log.error({ err: error }, 'request failed');
     if (details.retryAfter) reply.header('Retry-After', details.retryAfter);
     reply.status(status).send({ code, message, ...details });
   });

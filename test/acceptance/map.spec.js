@@ -4,8 +4,21 @@ import { expect, getButton, getField, openPopup, openTab, test } from '../suppor
 import { createActivity, createGuest, createHostel } from '../support/factories.js';
 import { pastePin, pickLocation } from '../support/locationSteps.js';
 import { pressAndHold, waitForMap } from '../support/mapSteps.js';
+import { createTestImage } from '../support/photos.js';
 import { addPlaces, CITY_MUSEUM, generateCrowdedPlaces } from '../support/places.js';
 import { startTestServer } from '../support/testServer.js';
+
+/** Gives `page` the production map config, with every tile answered locally by `tileResponse`. */
+async function routeMapboxTiles(page, server, tileResponse) {
+  const configText = JSON.stringify(createMapboxConfig('pk.test')).replaceAll(
+    'https://api.mapbox.com',
+    server.url,
+  );
+  await page.route('**/map/config', async (route) =>
+    route.fulfill({ response: await route.fetch(), body: configText }),
+  );
+  await page.route('**/styles/v1/**', (route) => route.fulfill(tileResponse));
+}
 
 test('check 8: guests see a museum that staff add by long-press, and the restaurant filter hides it', async ({
   server,
@@ -108,17 +121,23 @@ test('the list takes over when every tile fails', async ({ server, openApp }) =>
   const hostel = await createHostel(server);
   await addPlaces(hostel, TOWN_PLACES);
   const page = await openApp(await createGuest(server, hostel), 'info');
-  const configText = JSON.stringify(createMapboxConfig('pk.test')).replaceAll(
-    'https://api.mapbox.com',
-    server.url,
-  );
-  await page.route('**/map/config', async (route) =>
-    route.fulfill({ response: await route.fetch(), body: configText }),
-  );
-  await page.route('**/styles/v1/**', (route) => route.fulfill({ status: 401 }));
+  await routeMapboxTiles(page, server, { status: 401 });
   await openTab(page, 'Map');
   await expect(page.getByText('The map didn’t load')).toBeVisible();
   await expect(getButton(page, /^Tasca da Inês/)).toBeVisible();
+});
+
+test('Mapbox’s tiles show with its logo and attribution', async ({ server, openApp }) => {
+  const hostel = await createHostel(server);
+  await addPlaces(hostel, TOWN_PLACES);
+  const page = await openApp(await createGuest(server, hostel), 'info');
+  await routeMapboxTiles(page, server, { body: await createTestImage().png().toBuffer() });
+
+  await openTab(page, 'Map');
+
+  await expect(page.getByRole('link', { name: 'Mapbox logo' })).toHaveCSS('background-image', /svg/);
+  await expect(page.getByRole('link', { name: '© OpenStreetMap' })).toBeVisible();
+  await page.screenshot({ path: '/tmp/logo.png' });
 });
 
 test.describe('on a server with no Mapbox token and no geocoder', () => {

@@ -1,7 +1,7 @@
 import { Marker } from 'maplibre-gl';
 import { Suspense, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { createPortal } from 'react-dom';
-import { createMap, moveCamera, STYLE_SHEET_URL } from '../../services/maplibre';
+import { createMap, LOGO_STYLE_SHEET_URL, moveCamera, STYLE_SHEET_URL } from '../../services/maplibre';
 
 /** Draws MapCanvas in browsers. React suspends until the style sheet has loaded. */
 export default function MapRenderer(props) {
@@ -9,7 +9,24 @@ export default function MapRenderer(props) {
     <Suspense>
       <link rel="stylesheet" href={STYLE_SHEET_URL} precedence="default" />
       <MapLibreView {...props} />
+      {props.themeConfig.mapboxStyleUrl && <MapboxLogo bottomInset={props.bottomInset} />}
     </Suspense>
+  );
+}
+
+function MapboxLogo({ bottomInset }) {
+  return (
+    <>
+      <link rel="stylesheet" href={LOGO_STYLE_SHEET_URL} precedence="default" />
+      <a
+        className="mapboxgl-ctrl-logo"
+        aria-label="Mapbox logo"
+        href="https://www.mapbox.com/"
+        target="_blank"
+        rel="noreferrer"
+        style={{ position: 'absolute', left: 8, bottom: bottomInset + 6 }}
+      />
+    </>
   );
 }
 
