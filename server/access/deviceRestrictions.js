@@ -1,5 +1,5 @@
-import { formatTimestamp } from '@bunkside/rules/zonedTime.js';
 import { FORMER_GUEST_NAME } from '@bunkside/rules/displayName.js';
+import { formatTimestamp } from '@bunkside/rules/zonedTime.js';
 import { queryRow, queryRows } from '../database/queries.js';
 import { requireRecord } from '../http/errors.js';
 import { acquireAdvisoryLock } from './advisoryLock.js';

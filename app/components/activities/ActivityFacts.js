@@ -1,5 +1,5 @@
-import { countFreeSeats } from '@bunkside/rules/signups.js';
 import { formatPrice } from '@bunkside/rules/money.js';
+import { countFreeSeats } from '@bunkside/rules/signups.js';
 import { formatCount } from '@bunkside/rules/text.js';
 import { getDatePart } from '@bunkside/rules/time.js';
 import { useSession } from '../../hooks/useSession';

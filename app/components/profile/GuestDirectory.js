@@ -1,5 +1,5 @@
-import { includesTag, isSameTag, listInterestsByFrequency } from '@bunkside/rules/interests.js';
 import { formatCountry } from '@bunkside/rules/countries.js';
+import { includesTag, isSameTag, listInterestsByFrequency } from '@bunkside/rules/interests.js';
 import { matchesSearch } from '@bunkside/rules/text.js';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';

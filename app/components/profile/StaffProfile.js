@@ -7,9 +7,9 @@ import Card from '../Card';
 import ListRow from '../ListRow';
 import Section from '../Section';
 import AccountRows from '../staff/AccountRows';
+import CountedIcon from './CountedIcon';
 import ProfileCard from './ProfileCard';
 import ProfileHeading from './ProfileHeading';
-import CountedIcon from './CountedIcon';
 
 const OWNER_ROWS = [
   {

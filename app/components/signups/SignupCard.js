@@ -10,8 +10,8 @@ import Icon from '../Icon';
 import ListRow from '../ListRow';
 import Notice from '../Notice';
 import Row from '../Row';
-import { getSignerName } from './signupTexts';
 import SignupControls from './SignupControls';
+import { getSignerName } from './signupTexts';
 
 function SignupDetails({ signup, now }) {
   const { note, stayEnded, confirmationSentAt, confirmationError } = signup;

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { sendPasswordResetMail } from '../../../server/staff/passwordReset.js';
 import { queryRow } from '../../../server/database/queries.js';
+import { sendPasswordResetMail } from '../../../server/staff/passwordReset.js';
 import { createAccount, createActivity, createGuest, createStaff, insertRow } from '../factories.js';
 import { uploadTestPhoto } from '../photos.js';
 
