@@ -7,7 +7,7 @@ const PRODUCT_DIRECTORIES = ['./app', './server', './rules'];
 const MODE_CHECK_MESSAGE = 'Product code behaves the same in development and production.';
 
 export default defineConfig([
-  globalIgnores(['app/dist', 'app/android', 'app/ios', '**/.expo', 'dev/.data', 'output']),
+  globalIgnores(['app/dist', 'app/public', 'app/android', 'app/ios', '**/.expo', 'dev/.data', 'output']),
   js.configs.recommended,
   expoConfig,
   {
