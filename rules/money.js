@@ -22,9 +22,13 @@ export function isZeroAmount(amount) {
   return new Decimal(amount).isZero();
 }
 
-/** Returns "€8.50" or "CHF 8.50". */
+function addGrouping(amount) {
+  return amount.replace(/\d+/, (integerDigits) => integerDigits.replace(/\B(?=(\d{3})+$)/g, ','));
+}
+
+/** Returns display text, such as "€8.50" or "IDR 1,250,000.00". Forms and files use normalizeAmount. */
 export function formatMoney(amount, currency) {
-  return `${CURRENCY_SYMBOLS[currency] ?? `${currency} `}${normalizeAmount(amount, currency)}`;
+  return `${CURRENCY_SYMBOLS[currency] ?? `${currency} `}${addGrouping(normalizeAmount(amount, currency))}`;
 }
 
 export function formatPrice(amount, currency) {
@@ -41,15 +45,19 @@ function removeGrouping(text, decimalCount) {
   return isAmbiguous ? text : groups.join('') + fractionPart;
 }
 
+/** Removes the code or symbol of `currency` at either end only, because "8€50" must not become 850. */
+function removeCurrencyLabel(text, currency) {
+  for (const label of [currency, CURRENCY_SYMBOLS[currency]].filter(Boolean)) {
+    if (text.startsWith(label)) return text.slice(label.length).trim();
+    if (text.endsWith(label)) return text.slice(0, -label.length).trim();
+  }
+  return text;
+}
+
 /** Parses a typed amount. Returns `{ amount }`, or `{ error }` with a message for the user. */
 export function parseAmount(input, currency) {
   const decimalCount = DECIMAL_COUNTS.get(currency);
-  const typedText = String(input)
-    .normalize('NFKC')
-    .toUpperCase()
-    .replace(currency, '')
-    .replace(CURRENCY_SYMBOLS[currency] ?? '', '')
-    .trim();
+  const typedText = removeCurrencyLabel(String(input).normalize('NFKC').toUpperCase().trim(), currency);
   if (typedText.startsWith('-')) return { error: 'The amount can’t be negative' };
 
   const match = /^(?=.*\d)(\d*)(?:[.,](\d*))?$/.exec(removeGrouping(typedText, decimalCount));

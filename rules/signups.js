@@ -8,7 +8,6 @@ import {
 } from './fields.js';
 import { createAmountField, isZeroAmount, sumAmounts } from './money.js';
 
-export const MAX_MAILS_PER_DAY = 2000;
 const REFUND_STATUSES = ['due', 'refunded', 'kept'];
 
 /** Needs the activity's `currency` in the yup context. */

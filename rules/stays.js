@@ -33,7 +33,7 @@ export function isPasswordRequired({ departureDate, currentDate, maxDate }) {
 }
 
 /** Returns why a guest who gives the password `today` may not choose `departureDate`, or null. */
-export function findDepartureProblem({ departureDate, currentDate, today }) {
+export function findDepartureError({ departureDate, currentDate, today }) {
   if (!departureDate || departureDate === currentDate) return null;
   if (departureDate < today) return 'Choose today or a later date';
   if (isPasswordRequired({ departureDate, currentDate, maxDate: getMaxDepartureDate(today) })) {

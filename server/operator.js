@@ -8,8 +8,8 @@ import { exitWithError, StartupError } from './StartupError.js';
 const USAGE = `Usage: npm run operator -- <command>
 
   find <text>          Print the hostels whose name or city contains <text>, with their ids
-  unlist <hostel id>   Hide a hostel from the guests' search
-  relist <hostel id>   Show it again
+  unlist <hostel id>   Hide a hostel from the guests' search, and refuse new guests
+  relist <hostel id>   Undo unlist
 
 DATABASE_URL is required.`;
 

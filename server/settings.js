@@ -1,5 +1,6 @@
 import { isIP } from 'node:net';
 import { resolve } from 'node:path';
+import ipaddr from 'ipaddr.js';
 import { number, object, string } from 'yup';
 import { StartupError } from './StartupError.js';
 
@@ -15,11 +16,10 @@ function createUrlSetting(protocols) {
   });
 }
 
-function isProxyList(value) {
-  return value
-    .split(',')
-    .map((entry) => entry.trim())
-    .every((entry) => PROXY_RANGE_NAMES.includes(entry) || isIP(entry.split('/')[0]));
+/** Fastify refuses the prefix length 0, which would trust every client. */
+function isProxyRange(text) {
+  if (PROXY_RANGE_NAMES.includes(text) || isIP(text)) return true;
+  return ipaddr.isValidCIDR(text) && ipaddr.parseCIDR(text)[1] > 0;
 }
 
 const environmentSchema = object({
@@ -43,7 +43,7 @@ const environmentSchema = object({
   TRUST_PROXY: string().test({
     skipAbsent: true,
     message: '${path} must be a comma-separated list of IP addresses or CIDR ranges',
-    test: isProxyList,
+    test: (value) => value.split(',').every((entry) => isProxyRange(entry.trim())),
   }),
   GEOCODER_URL: createUrlSetting(['https:', 'http:']),
   MAPBOX_TOKEN: string().matches(/^pk\./, '${path} must be a public token, which starts with "pk."'),

@@ -1,13 +1,13 @@
 import {
   DEFAULT_STAY_DAYS,
-  findDepartureProblem,
+  findDepartureError,
   getAccessEndDate,
   getMaxDepartureDate,
   isPasswordRequired,
 } from '@bunkside/rules/stays.js';
 import { DAY_MS } from '@bunkside/rules/time.js';
 import { getLocalDate, getStartOfDay } from '@bunkside/rules/zonedTime.js';
-import { queryRow, queryRows, runTransaction } from '../database/queries.js';
+import { queryRow, queryRows } from '../database/queries.js';
 import { createValidationError, HttpError, requireRecord } from '../http/errors.js';
 import { verifyGuestPassword } from './passwordCheck.js';
 
@@ -18,10 +18,10 @@ export function getAccessEnd({ departureDate, joinedAt, timezone }) {
   return getStartOfDay(getAccessEndDate(departureDate), timezone);
 }
 
-/** Takes the arguments of findDepartureProblem, and throws 400 when it finds one. */
+/** Takes the arguments of findDepartureError, and throws 400 when it finds one. */
 export function assertDepartureAllowed(dates) {
-  const problem = findDepartureProblem(dates);
-  if (problem) throw createValidationError({ departureDate: problem });
+  const message = findDepartureError(dates);
+  if (message) throw createValidationError({ departureDate: message });
 }
 
 /** Returns the locked row of a waiting or active membership, or throws 404. */
@@ -31,8 +31,9 @@ export async function lockOpenStay(transaction, { membershipId, hostelId }) {
   );
 }
 
-/** Stores `departureDate` on the locked row `stay`, and returns the new end of access. */
-export async function saveDeparture(transaction, stay, { departureDate, verifiedAt, timezone, now }) {
+/** Stores `departure` on the locked row `stay`, and returns the new end of access. */
+export async function saveDeparture(transaction, stay, departure) {
+  const { departureDate, verifiedAt, timezone, now } = departure;
   const accessEndsAt = getAccessEnd({ departureDate, joinedAt: stay.joined_at, timezone });
   if (!departureDate && accessEndsAt <= now) {
     throw createValidationError({
@@ -54,8 +55,11 @@ async function verifyOwnPassword(context, { session, ip }, password) {
   await verifyGuestPassword(context, { hostelId, password, deviceHash, ipAddress: ip });
 }
 
-/** Moves the calling guest's departure date and end of access. A null `departureDate` clears the date. */
-export async function changeOwnDeparture(context, request, { departureDate, password }) {
+/**
+ * Checks that the calling guest may set `departureDate`, where null clears the date. Returns the `departure`
+ * argument of saveDeparture. It runs before that transaction, because a wrong `password` must stay counted.
+ */
+export async function authorizeOwnDeparture(context, request, { departureDate, password }) {
   const { id: membershipId, hostelId, timezone } = request.session;
   const now = context.clock.now();
   const stay = requireRecord(await queryRow(context.pool, SELECT_OPEN_STAY, [membershipId, hostelId]));
@@ -65,13 +69,7 @@ export async function changeOwnDeparture(context, request, { departureDate, pass
   const maxDate = getMaxDepartureDate(getLocalDate(stay.verified_at, timezone));
   const needsPassword = isPasswordRequired({ departureDate, currentDate, maxDate });
   if (needsPassword) await verifyOwnPassword(context, request, password);
-
-  return runTransaction(context.pool, async (transaction) => {
-    const lockedStay = await lockOpenStay(transaction, { membershipId, hostelId });
-    const verifiedAt = needsPassword ? now : null;
-    await saveDeparture(transaction, lockedStay, { departureDate, verifiedAt, timezone, now });
-    return { previousDate: lockedStay.departure_date };
-  });
+  return { departureDate, verifiedAt: needsPassword ? now : null, timezone, now };
 }
 
 /** Moves the end of each dated stay to midnight in the hostel's new `timezone`. */

@@ -2,9 +2,18 @@ import { FORMER_GUEST_NAME } from '@bunkside/rules/displayName.js';
 import { formatTimestamp } from '@bunkside/rules/zonedTime.js';
 import { queryRow, queryRows } from '../database/queries.js';
 import { requireRecord } from '../http/errors.js';
-import { acquireAdvisoryLock } from './advisoryLock.js';
+import { acquireAdvisoryLock } from '../sql/advisoryLock.js';
 
-/** Serialises the joins, check-outs and removals of one device. Returns its open membership row, if any. */
+/** Returns the `{ hostelId, deviceHash }` of the membership `guestId`, or undefined. */
+export function findGuestDevice(database, { hostelId, guestId }) {
+  return queryRow(
+    database,
+    'SELECT hostel_id AS "hostelId", device_hash AS "deviceHash" FROM memberships WHERE hostel_id = $1 AND id = $2',
+    [hostelId, guestId],
+  );
+}
+
+/** Serializes the joins, blocks and removals of one device. Returns its open membership row, if any. */
 export async function lockDevice(transaction, { hostelId, deviceHash }) {
   await acquireAdvisoryLock(transaction, `device:${deviceHash}`);
   return queryRow(
@@ -21,12 +30,16 @@ export function findRestrictions(database, { hostelId, deviceHash }) {
   ]);
 }
 
-export async function requireDeviceApproval(database, { hostelId, deviceHash }) {
+async function upsertRestriction(database, { hostelId, deviceHash }, columnName, value) {
   await database.query(
-    `INSERT INTO device_restrictions (hostel_id, device_hash, approval_required) VALUES ($1, $2, true)
-     ON CONFLICT (hostel_id, device_hash) DO UPDATE SET approval_required = true`,
-    [hostelId, deviceHash],
+    `INSERT INTO device_restrictions (hostel_id, device_hash, ${columnName}) VALUES ($1, $2, $3)
+     ON CONFLICT (hostel_id, device_hash) DO UPDATE SET ${columnName} = $3`,
+    [hostelId, deviceHash, value],
   );
+}
+
+export function requireDeviceApproval(database, device) {
+  return upsertRestriction(database, device, 'approval_required', true);
 }
 
 export async function clearDeviceApproval(database, { hostelId, deviceHash }) {
@@ -36,12 +49,13 @@ export async function clearDeviceApproval(database, { hostelId, deviceHash }) {
   );
 }
 
-export async function barDevice(database, { hostelId, deviceHash }, now) {
-  await database.query(
-    `INSERT INTO device_restrictions (hostel_id, device_hash, barred_at) VALUES ($1, $2, $3)
-     ON CONFLICT (hostel_id, device_hash) DO UPDATE SET barred_at = $3`,
-    [hostelId, deviceHash, now],
-  );
+/** A null `mutedUntil` unmutes. */
+export function setDeviceMute(database, device, mutedUntil) {
+  return upsertRestriction(database, device, 'muted_until', mutedUntil);
+}
+
+export function barDevice(database, device, now) {
+  return upsertRestriction(database, device, 'barred_at', now);
 }
 
 /** A bar stores no name, so that "Delete my data" leaves none. The device's latest stay supplies it. */
@@ -62,7 +76,7 @@ export async function listBars(database, { hostelId, timezone }) {
   }));
 }
 
-export async function liftBar(database, { hostelId, barId }) {
+export async function removeBar(database, { hostelId, barId }) {
   requireRecord(
     await queryRow(
       database,

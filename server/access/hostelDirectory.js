@@ -38,10 +38,17 @@ export function createInvalidJoinKeyError() {
   );
 }
 
+/** The operator unlists a fake hostel, which must then collect no more names and emails. */
+export function assertHostelListed(isListed) {
+  if (!isListed) throw new HttpError(403, 'hostel_unlisted', 'This hostel can’t be joined on Bunkside.');
+}
+
 export async function findHostelByJoinKey(database, joinKey) {
-  const hostel = await queryRow(database, `SELECT ${PUBLIC_COLUMNS} FROM hostels WHERE join_key = $1`, [
+  const row = await queryRow(database, `SELECT ${PUBLIC_COLUMNS}, listed FROM hostels WHERE join_key = $1`, [
     joinKey,
   ]);
-  if (!hostel) throw createInvalidJoinKeyError();
+  if (!row) throw createInvalidJoinKeyError();
+  const { listed, ...hostel } = row;
+  assertHostelListed(listed);
   return hostel;
 }

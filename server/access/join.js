@@ -15,7 +15,7 @@ import { startOrResumeStay } from './startStay.js';
 async function lockHostel(transaction, { hostelId, joinKey, passwordHash }) {
   const hostel = await queryRow(
     transaction,
-    `SELECT id, timezone, approval_required FROM hostels
+    `SELECT id, timezone, approval_required, listed FROM hostels
       WHERE id = $1 AND (join_key = $2 OR password_hash = $3) FOR SHARE`,
     [hostelId, joinKey, passwordHash],
   );

@@ -11,7 +11,7 @@ import { MINUTE_MS } from '@bunkside/rules/time.js';
 import { queryRow, runTransaction } from '../database/queries.js';
 import { createRateLimitError, HttpError, requireRecord } from '../http/errors.js';
 import { verifyPassword } from '../sessions/secrets.js';
-import { acquireAdvisoryLock } from './advisoryLock.js';
+import { acquireAdvisoryLock } from '../sql/advisoryLock.js';
 import { hashIpAddress } from './clientHashes.js';
 import { createKeyedQueue } from './keyedQueue.js';
 

@@ -15,17 +15,17 @@ import {
   replaceJoinKey,
   setApprovalRequired,
 } from './accessSettings.js';
-import { approveGuest, checkOutGuest, removeGuest, setGuestDeparture } from './desk.js';
-import { liftBar, listBars } from './deviceRestrictions.js';
+import { removeBar, listBars } from './deviceRestrictions.js';
 import { endStay } from './endStay.js';
 import { findHostelByJoinKey, searchHostels } from './hostelDirectory.js';
 import { joinHostel, recordOwnScan } from './join.js';
+import { approveGuest, checkOutGuest, removeGuest, setGuestDeparture } from './staffActions.js';
 
-const DESK_ACTIONS = { approve: approveGuest, checkout: checkOutGuest, remove: removeGuest };
+const STAFF_ACTIONS = { approve: approveGuest, checkout: checkOutGuest, remove: removeGuest };
 
 export function registerAccessRoutes(server, context) {
   registerGuestRoutes(server, context);
-  registerDeskRoutes(server, context);
+  registerStaffRoutes(server, context);
   registerOwnerRoutes(server, context);
 }
 
@@ -59,12 +59,16 @@ function registerGuestRoutes(server, context) {
   });
 }
 
-function registerDeskRoutes(server, { pool, clock }) {
-  const getDeskArguments = ({ session, params }) => ({ session, membershipId: params.id, now: clock.now() });
+function registerStaffRoutes(server, { pool, clock }) {
+  const getActionArguments = ({ session, params }) => ({
+    session,
+    membershipId: params.id,
+    now: clock.now(),
+  });
 
-  for (const [actionName, runAction] of Object.entries(DESK_ACTIONS)) {
+  for (const [actionName, runAction] of Object.entries(STAFF_ACTIONS)) {
     server.post(`/guests/:id/${actionName}`, allowAccess('staff'), async (request, reply) => {
-      await runTransaction(pool, (transaction) => runAction(transaction, getDeskArguments(request)));
+      await runTransaction(pool, (transaction) => runAction(transaction, getActionArguments(request)));
       return reply.status(204).send();
     });
   }
@@ -72,14 +76,14 @@ function registerDeskRoutes(server, { pool, clock }) {
   server.put('/guests/:id', allowAccess('staff'), async (request) => {
     const changes = parseChanges(departureDateSchema, request.body);
     return runTransaction(pool, (transaction) =>
-      setGuestDeparture(transaction, getDeskArguments(request), changes),
+      setGuestDeparture(transaction, getActionArguments(request), changes),
     );
   });
 
   server.get('/bars', allowAccess('staff'), async ({ session }) => listBars(pool, session));
 
   server.delete('/bars/:id', allowAccess('staff'), async ({ session, params }, reply) => {
-    await liftBar(pool, { hostelId: session.hostelId, barId: params.id });
+    await removeBar(pool, { hostelId: session.hostelId, barId: params.id });
     return reply.status(204).send();
   });
 }

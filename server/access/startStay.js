@@ -2,9 +2,11 @@ import { getLocalDate } from '@bunkside/rules/zonedTime.js';
 import { queryRow } from '../database/queries.js';
 import { HttpError } from '../http/errors.js';
 import { incrementInsight } from '../insights/counters.js';
+import { inheritBlocks } from '../safety/blocks.js';
 import { syncGuestContact } from '../signups/guestLifecycle.js';
 import { assertDepartureAllowed, getAccessEnd } from './departure.js';
 import { findRestrictions, lockDevice } from './deviceRestrictions.js';
+import { assertHostelListed } from './hostelDirectory.js';
 
 /** Keeps the stored email and departure date unless the guest entered new ones. */
 async function resumeStay(transaction, stay, { hostel, guest, now }) {
@@ -28,6 +30,7 @@ async function resumeStay(transaction, stay, { hostel, guest, now }) {
 async function startStay(transaction, { hostel, guest, now }) {
   const { id: hostelId, timezone } = hostel;
   const { deviceHash, displayName, email, departureDate } = guest;
+  assertHostelListed(hostel.listed);
   const restrictions = await findRestrictions(transaction, { hostelId, deviceHash });
   if (restrictions?.barred_at) {
     throw new HttpError(
@@ -46,6 +49,7 @@ async function startStay(transaction, { hostel, guest, now }) {
      VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $8) RETURNING *`,
     [hostelId, deviceHash, displayName, email, departureDate, status, accessEndsAt, now],
   );
+  await inheritBlocks(transaction, stay);
   if (status === 'active')
     await incrementInsight(transaction, { hostelId, timezone, now, metric: 'guestsJoined' });
   return stay;

@@ -33,9 +33,9 @@ export async function announceCancellations(transaction, updates, now) {
 /** `updates` lists `{ previous, activity, signerIds }` for each moved occurrence. */
 export async function announceMoves(transaction, updates, now) {
   // Correcting a distant activity that nobody has joined concerns no guest.
-  const concernsGuests = ({ previous }) =>
+  const affectsGuests = ({ previous }) =>
     previous.signupCount > 0 || isLastMinute(Date.parse(previous.startAt), now.getTime());
-  if (!updates.some(concernsGuests)) return;
+  if (!updates.some(affectsGuests)) return;
 
   const [{ previous, activity }] = updates;
   const newTime = `${formatDate(activity.startAt)}, ${formatTimeRange(activity)}`;

@@ -1,45 +1,41 @@
 import { MAX_UPCOMING_ACTIVITIES } from '@bunkside/rules/activityLimits.js';
 import { queryRow } from '../database/queries.js';
 import { HttpError } from '../http/errors.js';
+import { insertRow, updateRow } from '../sql/rows.js';
 
-const EDITABLE_COLUMNS = `title, description, photos, start_at, end_at, meeting_label, meeting_lat, meeting_lng,
-                          price, currency, capacity, signup_open, status`;
-const EDITABLE_PLACEHOLDERS = '$1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13';
-
-function listEditableValues(activity) {
-  return [
-    activity.title,
-    activity.description,
-    activity.photos,
-    activity.startAt,
-    activity.endAt,
-    activity.meetingPoint.label,
-    activity.meetingPoint.lat,
-    activity.meetingPoint.lng,
-    activity.price,
-    activity.currency,
-    activity.capacity,
-    activity.signupOpen,
-    activity.status,
-  ];
+function convertToColumns(activity) {
+  return {
+    title: activity.title,
+    description: activity.description,
+    photos: activity.photos,
+    start_at: activity.startAt,
+    end_at: activity.endAt,
+    meeting_label: activity.meetingPoint.label,
+    meeting_lat: activity.meetingPoint.lat,
+    meeting_lng: activity.meetingPoint.lng,
+    price: activity.price,
+    currency: activity.currency,
+    capacity: activity.capacity,
+    signup_open: activity.signupOpen,
+    status: activity.status,
+  };
 }
 
 /** Returns the id of the new row. */
 export async function insertActivityRow(transaction, session, { activity, clientId, seriesId, now }) {
-  const { id } = await queryRow(
-    transaction,
-    `INSERT INTO activities (${EDITABLE_COLUMNS}, hostel_id, created_by, client_id, series_id, created_at)
-     VALUES (${EDITABLE_PLACEHOLDERS}, $14, $15, $16, $17, $18) RETURNING id`,
-    [...listEditableValues(activity), session.hostelId, session.id, clientId, seriesId, now],
-  );
+  const { id } = await insertRow(transaction, 'activities', {
+    ...convertToColumns(activity),
+    hostel_id: session.hostelId,
+    created_by: session.id,
+    client_id: clientId,
+    series_id: seriesId,
+    created_at: now,
+  });
   return id;
 }
 
 export async function updateActivityRow(transaction, activity) {
-  await transaction.query(
-    `UPDATE activities SET (${EDITABLE_COLUMNS}) = (${EDITABLE_PLACEHOLDERS}) WHERE id = $14`,
-    [...listEditableValues(activity), activity.id],
-  );
+  await updateRow(transaction, 'activities', activity.id, convertToColumns(activity));
 }
 
 /** Call it after inserting rows. The limit bounds the board, which is not paged. */

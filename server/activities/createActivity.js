@@ -3,6 +3,7 @@ import { queryRow } from '../database/queries.js';
 import { requireRecord } from '../http/errors.js';
 import { parseInput } from '../http/input.js';
 import { assertPhotosUsable } from '../photos/ownership.js';
+import { acquireAdvisoryLock } from '../sql/advisoryLock.js';
 import { announcePublication } from './activityNotices.js';
 import { assertWithinActivityLimit, insertActivityRow } from './activityRows.js';
 import { deleteUnusedOccurrences } from './deleteActivity.js';
@@ -42,7 +43,7 @@ export async function createActivity(transaction, session, { body, now }) {
   const { clientId, repeat, fields } = await parseNewActivity(transaction, session, body);
 
   // Serializes a hostel's creates, so that a concurrent retry finds the row of the first request.
-  await transaction.query('SELECT pg_advisory_xact_lock(hashtext($1))', [`activities:${session.hostelId}`]);
+  await acquireAdvisoryLock(transaction, `activities:${session.hostelId}`);
   const existingRow = await queryRow(
     transaction,
     'SELECT id FROM activities WHERE hostel_id = $1 AND client_id = $2',

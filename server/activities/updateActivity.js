@@ -8,7 +8,7 @@ import { repeatActivity } from './repeatActivity.js';
 import { isSameSchedule, moveScheduleToDate, resolveChangedSchedule } from './schedule.js';
 import { updateOccurrence } from './updateOccurrence.js';
 
-const REFUSALS_BY_STATUS = {
+const ERROR_MESSAGES_BY_STATUS = {
   draft: 'A draft can only be published or deleted.',
   published: 'This activity is already published. It can only be cancelled.',
   cancelled: 'This activity is cancelled, so it can’t be changed. Duplicate it to run it again.',
@@ -19,7 +19,7 @@ function assertChangesAllowed(activity, { status, ...fields }) {
   const isStatusAllowed = canChangeStatus(activity.status, status ?? activity.status);
   const areFieldsAllowed = isEditableStatus(activity.status) || Object.keys(fields).length === 0;
   if (!isStatusAllowed || !areFieldsAllowed) {
-    throw new HttpError(409, 'invalid_state', REFUSALS_BY_STATUS[activity.status]);
+    throw new HttpError(409, 'invalid_state', ERROR_MESSAGES_BY_STATUS[activity.status]);
   }
 }
 

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { HttpError } from '../http/errors.js';
+import { createFieldError } from '../fieldError.js';
 import {
   handleActivityCancelled,
   handleActivityMoved,
@@ -12,7 +12,7 @@ import { assertNotEnded, isSameSchedule } from './schedule.js';
 async function assertCurrencyChangeAllowed(transaction, previous, activity) {
   if (activity.currency === previous.currency || !(await hasPayments(transaction, activity.id))) return;
   const message = `Someone has already paid in ${previous.currency}, so the currency can’t change.`;
-  throw new HttpError(409, 'currency_fixed', message, { fields: { currency: message } });
+  throw createFieldError(409, 'currency_fixed', 'currency', message);
 }
 
 function hasMoved(previous, activity) {

@@ -5,20 +5,20 @@ import { createRateLimitError } from '../http/errors.js';
 import { appendEvent } from './eventLog.js';
 
 /** The caller holds the room's lock, which serializes the count. */
-async function consumeBroadcastAllowance(transaction, hostelId, now) {
+async function consumeBroadcastQuota(transaction, hostelId, now) {
   const windowStart = new Date(now - HOUR_MS);
   await transaction.query('DELETE FROM broadcast_log WHERE hostel_id = $1 AND sent_at <= $2', [
     hostelId,
     windowStart,
   ]);
-  const recent = await queryRows(
+  const recentBroadcasts = await queryRows(
     transaction,
     'SELECT sent_at FROM broadcast_log WHERE hostel_id = $1 ORDER BY sent_at',
     [hostelId],
   );
-  if (recent.length >= MAX_BROADCASTS_PER_HOUR) {
+  if (recentBroadcasts.length >= MAX_BROADCASTS_PER_HOUR) {
     const message = `Your hostel can send ${MAX_BROADCASTS_PER_HOUR} broadcasts an hour. Please try again later.`;
-    throw createRateLimitError(message, recent[0].sent_at - windowStart, 'broadcast_limit');
+    throw createRateLimitError(message, recentBroadcasts[0].sent_at - windowStart, 'broadcast_limit');
   }
   await transaction.query('INSERT INTO broadcast_log (hostel_id, sent_at) VALUES ($1, $2)', [hostelId, now]);
 }
@@ -30,7 +30,7 @@ export async function pinMessage(transaction, { hostelId, messageId, now }) {
     new Date(now.getTime() + PIN_DURATION_MS),
   ]);
   await appendEvent(transaction, hostelId, 'pin', messageId);
-  await consumeBroadcastAllowance(transaction, hostelId, now);
+  await consumeBroadcastQuota(transaction, hostelId, now);
 }
 
 export async function unpinMessage(transaction, { hostelId, messageId }) {

@@ -19,7 +19,7 @@ const SELECT_PINNED = {
   name: 'select_pinned_messages',
   text: `${SELECT_VISIBLE} AND message.pinned_until > $4 ORDER BY message.pinned_until DESC`,
 };
-const SELECT_ONE = { name: 'select_message', text: `${SELECT_VISIBLE} AND message.id = $4` };
+const SELECT_MESSAGE = { name: 'select_message', text: `${SELECT_VISIBLE} AND message.id = $4` };
 const SELECT_BLOCKED_IDS = {
   name: 'select_blocked_ids',
   text: `SELECT blocked_id AS id FROM blocks WHERE blocker_id = $1
@@ -53,6 +53,6 @@ export function listPinnedMessages(database, session, now) {
 
 /** Returns the message as `session` sees it. Throws 404 when it is deleted, blocked or another hostel's. */
 export async function findMessage(database, session, messageId) {
-  const [message] = await queryVisibleMessages(database, session, SELECT_ONE, messageId);
+  const [message] = await queryVisibleMessages(database, session, SELECT_MESSAGE, messageId);
   return requireRecord(message);
 }

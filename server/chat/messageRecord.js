@@ -1,7 +1,8 @@
+import { FORMER_GUEST_NAME } from '@bunkside/rules/displayName.js';
 import { formatTimestamp } from '@bunkside/rules/zonedTime.js';
 
 const QUOTE_LENGTH = 140;
-const FALLBACK_NAMES = { guest: 'Former guest', staff: 'Former staff', system: 'Bunkside' };
+const FALLBACK_NAMES = { guest: FORMER_GUEST_NAME, staff: 'Former staff', system: 'Bunkside' };
 
 /** Joins, as `alias`, the name and photo of the membership or user whose id is `idColumn`. */
 export function buildPersonJoin(alias, idColumn) {

@@ -41,7 +41,7 @@ export async function anonymizeAuthor(transaction, { authorId, eraseMessages = f
 export function findReportableMessage(database, { hostelId, messageId }) {
   return queryRow(
     database,
-    `SELECT id, author_id AS "authorId", author_role AS "authorRole", body FROM messages
+    `SELECT author_id AS "authorId" FROM messages
       WHERE id = $1 AND hostel_id = $2 AND NOT deleted AND author_role <> 'system'`,
     [messageId, hostelId],
   );

@@ -1,8 +1,8 @@
 import { foldText } from '@bunkside/rules/text.js';
 
-/** Maps fields cast by hostelSchema to column values. Omitted fields give no column. */
+/** Maps fields cast by hostelSchema to column values. An omitted field gives undefined. */
 export function convertToColumns(fields) {
-  const columns = {
+  return {
     name: fields.name,
     name_key: fields.name && foldText(fields.name),
     city: fields.city,
@@ -26,7 +26,6 @@ export function convertToColumns(fields) {
     // pg would encode an array as a PostgreSQL array instead of JSON.
     guide_sections: fields.guideSections && JSON.stringify(fields.guideSections),
   };
-  return Object.fromEntries(Object.entries(columns).filter(([, value]) => value !== undefined));
 }
 
 function removeBlanksAndDuplicates(contacts) {

@@ -1,6 +1,7 @@
 import { IANAZone } from 'luxon';
 import { isUniqueViolation } from '../database/errors.js';
 import { queryRow } from '../database/queries.js';
+import { createFieldError } from '../fieldError.js';
 import { createValidationError, HttpError } from '../http/errors.js';
 
 /** Node and PostgreSQL each have their own zone database, and either can lack `timezone`. */
@@ -17,7 +18,7 @@ export async function assertTimezoneSupported(database, timezone) {
 export function convertConflictError(error) {
   if (isUniqueViolation(error, 'hostels_name_city_unique')) {
     const message = 'A hostel with this name is already registered in this city';
-    return new HttpError(409, 'hostel_exists', message, { fields: { name: message } });
+    return createFieldError(409, 'hostel_exists', 'name', message);
   }
   if (isUniqueViolation(error, 'staff_members_pkey')) {
     return new HttpError(409, 'already_staff', 'Your account already belongs to a hostel.');

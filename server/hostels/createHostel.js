@@ -1,16 +1,11 @@
-import { queryRow, runTransaction } from '../database/queries.js';
+import { runTransaction } from '../database/queries.js';
 import { generateSecretKey, hashPassword } from '../sessions/secrets.js';
+import { insertRow } from '../sql/rows.js';
 import { convertToColumns } from './columns.js';
 import { assertTimezoneSupported, convertConflictError } from './constraints.js';
 
 async function insertHostel(transaction, columns, ownerId) {
-  const columnNames = Object.keys(columns);
-  const parameters = columnNames.map((name, index) => `$${index + 1}`);
-  const { id } = await queryRow(
-    transaction,
-    `INSERT INTO hostels (${columnNames.join(', ')}) VALUES (${parameters.join(', ')}) RETURNING id`,
-    Object.values(columns),
-  );
+  const { id } = await insertRow(transaction, 'hostels', columns);
   await transaction.query(
     "INSERT INTO staff_members (user_id, hostel_id, role, added_at) VALUES ($1, $2, 'owner', $3)",
     [ownerId, id, columns.created_at],

@@ -1,7 +1,7 @@
 import { countAddedNights } from '@bunkside/rules/extension.js';
 import { getLocalDate } from '@bunkside/rules/zonedTime.js';
-import { changeOwnDeparture } from '../access/departure.js';
-import { queryRow, runTransaction } from '../database/queries.js';
+import { authorizeOwnDeparture, lockOpenStay, saveDeparture } from '../access/departure.js';
+import { runTransaction } from '../database/queries.js';
 import { createValidationError } from '../http/errors.js';
 import { incrementInsight } from '../insights/counters.js';
 
@@ -24,32 +24,24 @@ export function recordLinkOpen({ pool, clock }, { id, hostelId, timezone }, { li
   });
 }
 
-async function assertStayNotShortened(database, membershipId, departureDate) {
-  const laterStay = await queryRow(
-    database,
-    'SELECT id FROM memberships WHERE id = $1 AND departure_date > $2',
-    [membershipId, departureDate],
-  );
-  if (laterStay) throw createValidationError({ departureDate: 'Choose a date after your current departure' });
-}
-
 /** Moves the guest's departure. A repeated request adds no nights, so Insights counts it once. */
-export async function extendStay(context, request, { departureDate, password }) {
-  const { id, hostelId, timezone } = request.session;
-  await assertStayNotShortened(context.pool, id, departureDate);
-  const { previousDate } = await changeOwnDeparture(context, request, { departureDate, password });
+export async function extendStay(context, request, input) {
+  const { id: membershipId, hostelId } = request.session;
+  const departure = await authorizeOwnDeparture(context, request, input);
+  const { departureDate, timezone, now } = departure;
 
-  const now = context.clock.now();
-  const nightCount = countAddedNights({ previousDate, departureDate, today: getLocalDate(now, timezone) });
-  if (nightCount === 0) return;
   await runTransaction(context.pool, async (transaction) => {
-    await incrementInsight(transaction, { hostelId, timezone, now, metric: 'extensions' });
-    await incrementInsight(transaction, {
-      hostelId,
-      timezone,
-      now,
-      metric: 'extensionNights',
-      amount: nightCount,
-    });
+    const stay = await lockOpenStay(transaction, { membershipId, hostelId });
+    const previousDate = stay.departure_date;
+    if (previousDate && departureDate < previousDate) {
+      throw createValidationError({ departureDate: 'Choose a date after your current departure' });
+    }
+    await saveDeparture(transaction, stay, departure);
+
+    const nightCount = countAddedNights({ previousDate, departureDate, today: getLocalDate(now, timezone) });
+    if (nightCount === 0) return;
+    const counterKey = { hostelId, timezone, now };
+    await incrementInsight(transaction, { ...counterKey, metric: 'extensions' });
+    await incrementInsight(transaction, { ...counterKey, metric: 'extensionNights', amount: nightCount });
   });
 }

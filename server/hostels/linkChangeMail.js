@@ -9,6 +9,8 @@ export async function enqueueLinkChangeMail(transaction, { hostelRow, previousUr
     [hostelRow.id],
   );
   await enqueueMail(transaction, {
+    hostelId: hostelRow.id,
+    category: 'link_change',
     to: owner.email,
     subject: `The reservation link for ${hostelRow.name} was changed`,
     content: {

@@ -3,6 +3,7 @@ import { queryRow, runTransaction } from '../database/queries.js';
 import { requireRecord } from '../http/errors.js';
 import { deleteUnusedPhotos } from '../photos/cleanup.js';
 import { assertPhotosUsable } from '../photos/ownership.js';
+import { updateRow } from '../sql/rows.js';
 import { convertToColumns } from './columns.js';
 import { assertTimezoneSupported, convertConflictError } from './constraints.js';
 import { enqueueLinkChangeMail } from './linkChangeMail.js';
@@ -12,14 +13,8 @@ async function updateColumns(transaction, hostelId, columns) {
   const previousRow = requireRecord(
     await queryRow(transaction, 'SELECT * FROM hostels WHERE id = $1 FOR NO KEY UPDATE', [hostelId]),
   );
-  const assignments = Object.keys(columns).map((name, index) => `${name} = $${index + 2}`);
   try {
-    const row = await queryRow(
-      transaction,
-      `UPDATE hostels SET ${assignments.join(', ')} WHERE id = $1 RETURNING *`,
-      [hostelId, ...Object.values(columns)],
-    );
-    return { previousRow, row };
+    return { previousRow, row: await updateRow(transaction, 'hostels', hostelId, columns) };
   } catch (error) {
     throw convertConflictError(error);
   }

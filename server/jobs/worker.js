@@ -1,7 +1,7 @@
 import { Logger, run } from 'graphile-worker';
 import { endAllExpiredStays } from '../access/endStay.js';
 import { deleteOldPasswordFailures } from '../access/passwordCheck.js';
-import { sendQueuedMail } from '../mail/mailQueue.js';
+import { sendStaffMail } from '../mail/mailQueue.js';
 import { deleteAbandonedPhotos } from '../photos/cleanup.js';
 import { eraseOldStays } from '../profiles/erasure.js';
 import { sendSignupMail } from '../signups/queuedMail.js';
@@ -9,7 +9,7 @@ import { sendPasswordResetMail } from '../staff/passwordReset.js';
 
 /** Each task is called with `(context, payload)`. */
 const TASKS = {
-  send_mail: sendQueuedMail,
+  send_mail: sendStaffMail,
   send_password_reset: sendPasswordResetMail,
   send_signup_mail: sendSignupMail,
   end_expired_stays: endAllExpiredStays,
@@ -25,14 +25,19 @@ const CRONTAB = `
 47 * * * * delete_abandoned_photos ?max=1
 `;
 
-export async function startWorker(context) {
-  const taskEntries = Object.entries(TASKS).map(([name, runTask]) => [
-    name,
-    async (payload) => {
-      await runTask(context, payload);
-    },
-  ]);
-  const runner = await run({
+/** The last attempt does not throw: the queue would keep the job, and any email address in it, indefinitely. */
+async function runJob(context, job) {
+  try {
+    await TASKS[job.task_identifier](context, job.payload);
+  } catch (error) {
+    context.log.error({ err: error, task: job.task_identifier, attempt: job.attempts }, 'job failed');
+    if (job.attempts < job.max_attempts) throw error;
+  }
+}
+
+export function startWorker(context) {
+  const taskEntries = Object.keys(TASKS).map((name) => [name, (payload, { job }) => runJob(context, job)]);
+  return run({
     pgPool: context.pool,
     taskList: Object.fromEntries(taskEntries),
     crontab: CRONTAB,
@@ -41,8 +46,4 @@ export async function startWorker(context) {
     // The library's own log lines quote error messages, which can contain email addresses.
     logger: new Logger(() => () => {}),
   });
-  runner.events.on('job:error', ({ job, error }) => {
-    context.log.error({ err: error, task: job.task_identifier, attempt: job.attempts }, 'job failed');
-  });
-  return runner;
 }

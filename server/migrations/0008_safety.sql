@@ -1,11 +1,15 @@
 CREATE TABLE blocks (
   hostel_id uuid NOT NULL REFERENCES hostels ON DELETE CASCADE,
   blocker_id uuid NOT NULL REFERENCES memberships ON DELETE CASCADE,
-  blocked_id uuid NOT NULL REFERENCES memberships ON DELETE CASCADE,
+  -- A membership id, but not a foreign key: the block outlives the blocked guest's "Delete my data".
+  blocked_id uuid NOT NULL,
+  blocked_device_hash text NOT NULL,
+  -- True when the blocker chose another stay of the same device.
+  inherited boolean NOT NULL DEFAULT false,
   PRIMARY KEY (blocker_id, blocked_id)
 );
 CREATE INDEX ON blocks (blocked_id);
-CREATE INDEX ON blocks (hostel_id);
+CREATE INDEX ON blocks (hostel_id, blocked_device_hash);
 
 CREATE TABLE blocked_word_lists (
   hostel_id uuid PRIMARY KEY REFERENCES hostels ON DELETE CASCADE,

@@ -4,11 +4,16 @@ import { queryRows, runTransaction } from '../database/queries.js';
 /** Rows are deleted in a transaction, so that a failure to remove the files leaves them for the next run. */
 function deleteUnusedPhotosWhere({ pool, photoStore }, condition, values) {
   return runTransaction(pool, async (transaction) => {
-    const rows = await queryRows(
+    // A photo that a concurrent save has locked is skipped. The DELETE takes a new snapshot, so it also sees
+    // a reference that was committed while the SELECT ran.
+    const candidates = await queryRows(
       transaction,
-      `DELETE FROM unused_photos WHERE ${condition} RETURNING url`,
+      `SELECT url FROM unused_photos WHERE ${condition} FOR UPDATE SKIP LOCKED`,
       values,
     );
+    const rows = await queryRows(transaction, 'DELETE FROM unused_photos WHERE url = ANY($1) RETURNING url', [
+      candidates.map(({ url }) => url),
+    ]);
     for (const { url } of rows) await photoStore.remove(url);
   });
 }

@@ -7,16 +7,25 @@ import { allowAccess } from '../sessions/accessRules.js';
 import { generateSecretKey } from '../sessions/secrets.js';
 import { encodePhoto } from './encodePhoto.js';
 
-async function readUpload(request) {
+/** Returns `{ buffer, isTruncated }`, or null when the body is malformed or has no file named "photo". */
+async function readPhotoPart(request) {
   try {
-    const file = await request.file();
-    if (file?.fieldname === 'photo') return await file.toBuffer();
-  } catch (error) {
-    if (error.code === 'FST_REQ_FILE_TOO_LARGE') {
-      throw new HttpError(413, 'too_large', `Photos can be at most ${MAX_PHOTO_BYTES / 2 ** 20} MB.`);
-    }
+    // toBuffer() does not always throw at the size limit, so the stream's flag is read instead.
+    const part = await request.file({ throwFileSizeLimit: false });
+    if (part?.fieldname !== 'photo') return null;
+    const buffer = await part.toBuffer();
+    return { buffer, isTruncated: part.file.truncated };
+  } catch {
+    return null;
   }
-  throw createValidationError({ photo: 'Choose a photo to upload.' });
+}
+
+async function readUpload(request) {
+  const part = await readPhotoPart(request);
+  if (!part) throw createValidationError({ photo: 'Choose a photo to upload.' });
+  if (part.isTruncated)
+    throw new HttpError(413, 'too_large', `Photos can be at most ${MAX_PHOTO_BYTES / 2 ** 20} MB.`);
+  return part.buffer;
 }
 
 export async function registerPhotoRoutes(server, context) {

@@ -28,7 +28,7 @@ const ERASE_PROFILES = `
          departure_date = NULL, erased_at = $3
    WHERE id = ANY($1)`;
 
-/** "Delete my data". Bars and mutes remain, because they are keyed by the device hash. */
+/** "Delete my data". Bars, mutes, open reports and other guests' blocks remain, keyed by the device hash. */
 export async function deleteGuestData(context, session, { eraseMessages = false }) {
   const now = context.clock.now();
   const membershipIds = await runTransaction(context.pool, async (transaction) => {
@@ -56,6 +56,8 @@ async function eraseStayBatch(transaction, now) {
   const membershipIds = stays.map(({ id }) => id);
   await eraseReportNotes(transaction, membershipIds);
   await eraseGuestSignupEmails(transaction, { membershipIds });
+  await transaction.query('DELETE FROM blocks WHERE blocker_id = ANY($1)', [membershipIds]);
+  await transaction.query('DELETE FROM link_opens WHERE membership_id = ANY($1)', [membershipIds]);
   await transaction.query(ERASE_PROFILES, [membershipIds, FORMER_GUEST_NAME, now]);
   return stays;
 }

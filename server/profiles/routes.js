@@ -1,6 +1,6 @@
 import { deleteDataSchema, guestProfileSchema, staffProfileSchema } from '@bunkside/rules/profiles.js';
 import { departureSchema } from '@bunkside/rules/stays.js';
-import { changeOwnDeparture } from '../access/departure.js';
+import { authorizeOwnDeparture } from '../access/departure.js';
 import { parseChanges, parseInput } from '../http/input.js';
 import { assertNoBlockedWords } from '../safety/blockedWords.js';
 import { allowAccess } from '../sessions/accessRules.js';
@@ -13,11 +13,12 @@ import { updateProfile } from './updateProfile.js';
 async function applyGuestChanges(context, request) {
   const { session, body } = request;
   const changes = parseChanges(guestProfileSchema, body);
-  const departure = parseChanges(departureSchema, body);
+  const departureInput = parseChanges(departureSchema, body);
   const { displayName, interests, destinations } = changes;
   await assertNoBlockedWords(context.pool, session.hostelId, { displayName, interests, destinations });
-  // The date goes first, so that a refused date or password leaves the profile unchanged.
-  if ('departureDate' in departure) await changeOwnDeparture(context, request, departure);
+  if ('departureDate' in departureInput) {
+    changes.departure = await authorizeOwnDeparture(context, request, departureInput);
+  }
   await updateProfile(context, session, changes);
 }
 

@@ -1,72 +1,56 @@
 import { removeDuplicateTags } from '@bunkside/rules/interests.js';
+import { lockOpenStay, saveDeparture } from '../access/departure.js';
 import { queryRow, runTransaction } from '../database/queries.js';
 import { requireRecord } from '../http/errors.js';
 import { deleteUnusedPhotos } from '../photos/cleanup.js';
 import { assertPhotosUsable } from '../photos/ownership.js';
 import { syncGuestContact } from '../signups/guestLifecycle.js';
+import { updateRow } from '../sql/rows.js';
 
 /** A reference to another person's upload would keep that photo stored after they delete their data. */
 function assertOwnPhoto(transaction, session, photoUrl) {
   return assertPhotosUsable(transaction, { id: session.id, hostelId: null }, 'photoUrl', [photoUrl]);
 }
 
-/** Returns the profile as it was before the update. */
-async function updateMembership(transaction, membershipId, changes) {
-  const previous = await queryRow(
-    transaction,
-    `SELECT display_name AS "displayName", email, photo_url AS "photoUrl", country, interests, destinations, hidden
-       FROM memberships WHERE id = $1 FOR NO KEY UPDATE`,
-    [membershipId],
-  );
-  const { displayName, email, photoUrl, country, interests, destinations, hidden } = {
-    ...requireRecord(previous),
-    ...changes,
-  };
-  await transaction.query(
-    `UPDATE memberships
-        SET display_name = $2, email = $3, photo_url = $4, country = $5, interests = $6, destinations = $7, hidden = $8
-      WHERE id = $1`,
-    [
-      membershipId,
-      displayName,
-      email,
-      photoUrl,
-      country,
-      removeDuplicateTags(interests),
-      removeDuplicateTags(destinations),
-      hidden,
-    ],
-  );
-  if ('displayName' in changes || 'email' in changes) {
-    await syncGuestContact(transaction, { membershipId, name: changes.displayName, email: changes.email });
+/** Returns the previous photo URL. */
+async function updateMembership(transaction, { id: membershipId, hostelId }, { departure, ...fields }) {
+  const stay = await lockOpenStay(transaction, { membershipId, hostelId });
+  if (departure) await saveDeparture(transaction, stay, departure);
+  if (Object.keys(fields).length > 0) {
+    await updateRow(transaction, 'memberships', membershipId, {
+      display_name: fields.displayName,
+      email: fields.email,
+      photo_url: fields.photoUrl,
+      country: fields.country,
+      interests: fields.interests && removeDuplicateTags(fields.interests),
+      destinations: fields.destinations && removeDuplicateTags(fields.destinations),
+      hidden: fields.hidden,
+    });
+    await syncGuestContact(transaction, { membershipId, name: fields.displayName, email: fields.email });
   }
-  return previous;
+  return stay.photo_url;
 }
 
-/** Returns the profile as it was before the update. */
-async function updateUser(transaction, userId, changes) {
-  const previous = await queryRow(
-    transaction,
-    'SELECT name, photo_url AS "photoUrl" FROM users WHERE id = $1 FOR NO KEY UPDATE',
-    [userId],
+/** Returns the previous photo URL. */
+async function updateUser(transaction, { id: userId }, { name, photoUrl }) {
+  const user = requireRecord(
+    await queryRow(transaction, 'SELECT photo_url FROM users WHERE id = $1 FOR NO KEY UPDATE', [userId]),
   );
-  const { name, photoUrl } = { ...requireRecord(previous), ...changes };
-  await transaction.query('UPDATE users SET name = $2, photo_url = $3 WHERE id = $1', [
-    userId,
-    name,
-    photoUrl,
-  ]);
-  return previous;
+  await updateRow(transaction, 'users', userId, { name, photo_url: photoUrl });
+  return user.photo_url;
 }
 
-/** `changes` holds fields of guestProfileSchema for a guest, and of staffProfileSchema for staff. */
+/**
+ * Saves all `changes` or none. For staff they are fields of staffProfileSchema. For a guest they are fields of
+ * guestProfileSchema, and optionally the `departure` that authorizeOwnDeparture returned.
+ */
 export async function updateProfile(context, session, changes) {
   if (Object.keys(changes).length === 0) return;
-  const updateRow = session.role === 'guest' ? updateMembership : updateUser;
-  const previous = await runTransaction(context.pool, async (transaction) => {
+  const applyChanges = session.role === 'guest' ? updateMembership : updateUser;
+  const previousPhotoUrl = await runTransaction(context.pool, async (transaction) => {
     await assertOwnPhoto(transaction, session, changes.photoUrl);
-    return updateRow(transaction, session.id, changes);
+    return applyChanges(transaction, session, changes);
   });
-  if ('photoUrl' in changes && previous.photoUrl)
-    await deleteUnusedPhotos(context, { urls: [previous.photoUrl] });
+  if ('photoUrl' in changes && previousPhotoUrl)
+    await deleteUnusedPhotos(context, { urls: [previousPhotoUrl] });
 }

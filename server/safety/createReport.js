@@ -5,8 +5,8 @@ import { HttpError, requireRecord } from '../http/errors.js';
 import { enqueueMail } from '../mail/mailQueue.js';
 
 const UPSERT_REPORT = `
-  INSERT INTO reports (hostel_id, reporter_id, message_id, guest_id, reason, note, created_at)
-  VALUES ($1, $2, $3, $4, $5, $6, $7)
+  INSERT INTO reports (hostel_id, reporter_id, message_id, guest_id, reason, note, created_at, guest_device_hash)
+  VALUES ($1, $2, $3, $4, $5, $6, $7, $8)
   ON CONFLICT (reporter_id, target_id) DO UPDATE SET reason = $5, note = coalesce($6, reports.note)
   RETURNING id`;
 
@@ -15,16 +15,25 @@ const SELECT_MAIL_RECIPIENTS = `
     FROM staff_members JOIN users ON users.id = user_id JOIN hostels ON hostels.id = hostel_id
    WHERE hostel_id = $1 AND (role = 'owner' OR user_id IS DISTINCT FROM $2)`;
 
-/** Returns null for a message whose author has deleted their data. */
-async function findReportedPersonId(transaction, hostelId, { messageId, guestId }) {
-  if (messageId)
-    return requireRecord(await findReportableMessage(transaction, { hostelId, messageId })).authorId;
-  const guest = await queryRow(
+/** The lock makes a concurrent "Delete my data" wait, so that it also erases the note of this report. */
+function lockGuest(transaction, hostelId, guestId) {
+  return queryRow(
     transaction,
-    'SELECT id FROM memberships WHERE hostel_id = $1 AND id = $2 FOR KEY SHARE',
+    'SELECT id, device_hash FROM memberships WHERE hostel_id = $1 AND id = $2 FOR SHARE',
     [hostelId, guestId],
   );
-  return requireRecord(guest).id;
+}
+
+/** Returns `{ reportedPersonId, guest }`. `guest` is undefined for a message by staff or by a deleted guest. */
+async function findSubject(transaction, hostelId, { messageId, guestId }) {
+  if (guestId) {
+    return {
+      reportedPersonId: guestId,
+      guest: requireRecord(await lockGuest(transaction, hostelId, guestId)),
+    };
+  }
+  const { authorId } = requireRecord(await findReportableMessage(transaction, { hostelId, messageId }));
+  return { reportedPersonId: authorId, guest: await lockGuest(transaction, hostelId, authorId) };
 }
 
 /** The mail names no guest and quotes nothing, because Delete my data cannot reach a queue payload or an inbox. */
@@ -32,6 +41,8 @@ async function enqueueReportMail(transaction, { hostelId, reportedPersonId, reas
   const recipients = await queryRows(transaction, SELECT_MAIL_RECIPIENTS, [hostelId, reportedPersonId]);
   for (const { email, hostel_name: hostelName } of recipients) {
     await enqueueMail(transaction, {
+      hostelId,
+      category: 'report',
       to: email,
       subject: `New report at ${hostelName}`,
       content: {
@@ -48,7 +59,7 @@ async function enqueueReportMail(transaction, { hostelId, reportedPersonId, reas
 export function createReport({ pool, clock, settings }, session, { messageId, guestId, reason, note }) {
   const { hostelId } = session;
   return runTransaction(pool, async (transaction) => {
-    const reportedPersonId = await findReportedPersonId(transaction, hostelId, { messageId, guestId });
+    const { reportedPersonId, guest } = await findSubject(transaction, hostelId, { messageId, guestId });
     if (reportedPersonId === session.id) throw new HttpError(400, 'invalid', 'You can’t report yourself.');
 
     const similarReport = await queryRow(
@@ -68,10 +79,11 @@ export function createReport({ pool, clock, settings }, session, { messageId, gu
       hostelId,
       session.id,
       messageId,
-      guestId,
+      guest?.id,
       reason,
       note,
       clock.now(),
+      guest?.device_hash,
     ]);
   });
 }

@@ -1,15 +1,8 @@
-import { queryRow } from '../database/queries.js';
-import { requireRecord } from '../http/errors.js';
+import { setDeviceMute } from '../access/deviceRestrictions.js';
+import { findRestrictableDevice } from './restrictableDevice.js';
 
-/** Mutes the guest's device, so that joining again does not lift it. A null `mutedUntil` unmutes. */
+/** Mutes the guest's device, so that the mute also applies to a new stay. A null `mutedUntil` unmutes. */
 export async function setMute(database, { hostelId, guestId, mutedUntil }) {
-  const restriction = await queryRow(
-    database,
-    `INSERT INTO device_restrictions (hostel_id, device_hash, muted_until)
-     SELECT hostel_id, device_hash, $3 FROM memberships WHERE hostel_id = $1 AND id = $2
-     ON CONFLICT (hostel_id, device_hash) DO UPDATE SET muted_until = excluded.muted_until
-     RETURNING id`,
-    [hostelId, guestId, mutedUntil],
-  );
-  requireRecord(restriction);
+  const device = await findRestrictableDevice(database, { hostelId, guestId });
+  await setDeviceMute(database, device, mutedUntil);
 }

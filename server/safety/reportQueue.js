@@ -76,10 +76,7 @@ export function resolveReport(pool, { hostelId, id, role }, { reportId, shouldDe
 /** Erases the notes of reports by or about these guests, since free text can name them. */
 export async function eraseReportNotes(transaction, membershipIds) {
   await transaction.query(
-    `UPDATE reports SET note = NULL
-      WHERE id IN (SELECT id FROM reports WHERE reporter_id = ANY($1) OR guest_id = ANY($1)
-                   UNION
-                   SELECT reports.id FROM reports JOIN messages ON messages.id = message_id WHERE author_id = ANY($1))`,
+    'UPDATE reports SET note = NULL WHERE reporter_id = ANY($1) OR guest_id = ANY($1)',
     [membershipIds],
   );
 }

@@ -2,13 +2,13 @@
 import { MINUTE_MS } from '@bunkside/rules/time.js';
 import { queryRow, queryRows } from '../database/queries.js';
 import { HttpError, requireRecord } from '../http/errors.js';
+import { classifyMailError, FAILURE_MESSAGES } from '../mail/mailFailures.js';
+import { sendWithinLimit } from '../mail/mailLimit.js';
 import { renderMail } from '../mail/renderMail.js';
 import { assertNotCancelled, findActivitySummary } from './activitySummary.js';
 import { findActivityWithHostel } from './calendar.js';
 import { createConflictError } from './conflicts.js';
 import { buildSignupMail } from './mailContent.js';
-import { classifyMailError, FAILURE_MESSAGES } from './mailFailures.js';
-import { sendWithinLimit } from './mailLimit.js';
 
 const BATCH_SIZE = 5;
 // Longer than the SMTP timeouts. It only matters when a process dies while it holds a lease.
@@ -45,7 +45,9 @@ async function sendConfirmation(context, { activity, signupId, resend }) {
   const { content, ...message } = buildSignupMail({ kind: 'confirmation', activity, signup, now });
   const body = renderMail(content);
   try {
-    await sendWithinLimit(context, activity.hostel_id, () => mailer.send({ ...message, ...body }));
+    await sendWithinLimit(context, { hostelId: activity.hostel_id, category: 'signup' }, () =>
+      mailer.send({ ...message, ...body }),
+    );
   } catch (error) {
     const failure = classifyMailError(error);
     await pool.query(RELEASE_LEASE, [signupId, null, failure]);

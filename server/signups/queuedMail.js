@@ -1,9 +1,9 @@
 import { queryRow } from '../database/queries.js';
 import { enqueueJob } from '../jobs/queue.js';
+import { sendWithinLimit } from '../mail/mailLimit.js';
 import { sendQueuedMail } from '../mail/mailQueue.js';
 import { findActivityWithHostel } from './calendar.js';
 import { buildSignupMail } from './mailContent.js';
-import { sendWithinLimit } from './mailLimit.js';
 
 /** Queues one job per row of `signups` that has an email. The payload holds no name or address. */
 export async function enqueueSignupMail(transaction, kind, signups) {
@@ -26,5 +26,7 @@ export async function sendSignupMail(context, { kind, signupId }) {
   if (activity?.status !== expectedStatus || activity.end_at <= now) return;
 
   const message = buildSignupMail({ kind, activity, signup, now });
-  await sendWithinLimit(context, activity.hostel_id, () => sendQueuedMail(context, message));
+  await sendWithinLimit(context, { hostelId: activity.hostel_id, category: 'signup' }, () =>
+    sendQueuedMail(context, message),
+  );
 }

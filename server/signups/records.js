@@ -1,6 +1,6 @@
 import { normalizeAmount } from '@bunkside/rules/money.js';
 import { formatTimestamp } from '@bunkside/rules/zonedTime.js';
-import { FAILURE_MESSAGES } from './mailFailures.js';
+import { FAILURE_MESSAGES } from '../mail/mailFailures.js';
 
 export function formatSignup(row, { currency, timezone }) {
   return {

@@ -41,7 +41,7 @@ function registerGuestRoutes(server, context) {
   });
 }
 
-function registerDeskRoutes(server, context) {
+function registerStaffRoutes(server, context) {
   const staffOnly = allowAccess('staff');
 
   server.get('/signups', staffOnly, async ({ session, query }) => {
@@ -108,6 +108,6 @@ function registerFileRoutes(server, context) {
 
 export function registerSignupRoutes(server, context) {
   registerGuestRoutes(server, context);
-  registerDeskRoutes(server, context);
+  registerStaffRoutes(server, context);
   registerFileRoutes(server, context);
 }

@@ -1,9 +1,9 @@
 // Bodies are validated under the activity's lock, because a valid amount depends on its currency.
 // That currency overrides any `currency` key in the body, which the amount field would otherwise prefer.
+import { isOverCapacity } from '@bunkside/rules/activityStates.js';
 import {
   activityReferenceSchema,
   applySignupChanges,
-  countFreeSeats,
   newSignupSchema,
   signupSchema,
 } from '@bunkside/rules/signups.js';
@@ -75,7 +75,7 @@ export function addSignup({ pool, clock }, session, body) {
     const row = await findOrInsertSignup(transaction, { activity, clientId, name: changes.name, now });
     const signup = await saveChanges(transaction, session, { activity, row, changes, now });
     const updatedActivity = await findActivitySummary(transaction, session, activityId);
-    return { ...signup, overCapacity: countFreeSeats(updatedActivity) < 0 };
+    return { ...signup, overCapacity: isOverCapacity(updatedActivity) };
   });
 }
 

@@ -1,4 +1,4 @@
-import { countFreeSeats } from '@bunkside/rules/signups.js';
+import { isFull } from '@bunkside/rules/activityStates.js';
 import { queryRow, queryRows, runTransaction } from '../database/queries.js';
 import { requireRecord } from '../http/errors.js';
 import { assertBelowSignupLimit, assertNotCancelled, lockActivitySummary } from './activitySummary.js';
@@ -28,13 +28,13 @@ async function lockActiveMembership(transaction, membershipId) {
   requireRecord(await queryRow(transaction, statement, [membershipId]));
 }
 
-async function assertCanWait(transaction, { activity, membershipId, now }) {
+async function assertCanJoinWaitlist(transaction, { activity, membershipId, now }) {
   assertNotCancelled(activity);
   if (activity.startAt <= now) throw createConflictError('activity_started');
   if (await findGuestSignup(transaction, activity.id, membershipId))
     throw createConflictError('already_signed_up');
   if (!activity.signupOpen) throw createConflictError('signup_closed');
-  if (countFreeSeats(activity) > 0) throw createConflictError('seat_available');
+  if (!isFull(activity)) throw createConflictError('seat_available');
 }
 
 /** Idempotent: a guest who is already waiting keeps their position. */
@@ -42,7 +42,7 @@ export function joinWaitlist({ pool, clock }, session, activityId) {
   return runTransaction(pool, async (transaction) => {
     await lockActiveMembership(transaction, session.id);
     const activity = await lockActivitySummary(transaction, session, activityId);
-    await assertCanWait(transaction, { activity, membershipId: session.id, now: clock.now() });
+    await assertCanJoinWaitlist(transaction, { activity, membershipId: session.id, now: clock.now() });
     await transaction.query(
       `INSERT INTO waitlist_entries (hostel_id, activity_id, membership_id) VALUES ($1, $2, $3)
        ON CONFLICT DO NOTHING`,

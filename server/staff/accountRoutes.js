@@ -6,6 +6,7 @@ import {
   staffSignInSchema,
   staffSignUpSchema,
 } from '@bunkside/rules/staffAccounts.js';
+import { normalizeIpAddress } from '../access/ipAddress.js';
 import { parseInput } from '../http/input.js';
 import { allowAccess } from '../sessions/accessRules.js';
 import { createTokenResponse } from './accounts.js';
@@ -17,18 +18,24 @@ import { createAccount } from './signUp.js';
 
 export function registerAccountRoutes(server, context) {
   server.post('/staff/signup', allowAccess('public'), async ({ body, ip }, reply) => {
-    const account = await createAccount(context, { ...parseInput(staffSignUpSchema, body), ipAddress: ip });
+    const account = await createAccount(context, {
+      ...parseInput(staffSignUpSchema, body),
+      ipAddress: normalizeIpAddress(ip),
+    });
     return reply.status(201).send(createTokenResponse(context, account));
   });
 
   server.post('/staff/signin', allowAccess('public'), async ({ body, ip }) => {
     const credentials = parseInput(staffSignInSchema, body);
-    const account = await authenticateAccount(context, { ...credentials, ipAddress: ip });
+    const account = await authenticateAccount(context, { ...credentials, ipAddress: normalizeIpAddress(ip) });
     return createTokenResponse(context, account);
   });
 
   server.post('/staff/forgot-password', allowAccess('public'), async ({ body, ip }, reply) => {
-    await requestPasswordReset(context, { ...parseInput(resetRequestSchema, body), ipAddress: ip });
+    await requestPasswordReset(context, {
+      ...parseInput(resetRequestSchema, body),
+      ipAddress: normalizeIpAddress(ip),
+    });
     return reply.status(204).send();
   });
 
@@ -44,7 +51,11 @@ export function registerAccountRoutes(server, context) {
 
   server.post('/invites/redeem', allowAccess('staffAccount'), async ({ session, body, ip }) => {
     const { inviteCode } = parseInput(inviteRedemptionSchema, body);
-    const account = await joinHostelStaff(context, { userId: session.id, inviteCode, ipAddress: ip });
+    const account = await joinHostelStaff(context, {
+      userId: session.id,
+      inviteCode,
+      ipAddress: normalizeIpAddress(ip),
+    });
     return createTokenResponse(context, account);
   });
 }

@@ -1,14 +1,14 @@
 import { queryRow, runTransaction } from '../database/queries.js';
+import { createFieldError } from '../fieldError.js';
 import { HttpError } from '../http/errors.js';
 import { findAccountById } from './accounts.js';
-import { createFieldError } from './errors.js';
-import { getStaffRateLimits, limitFailedGuesses } from './rateLimits.js';
+import { getStaffRateLimits, limitFailedAttempts } from './rateLimits.js';
 
 const INVALID_INVITE_MESSAGE =
   'This code is wrong, used or expired. Check it, or ask the owner for a new one.';
 
-export function limitInviteGuesses(context, ipAddress, attempt) {
-  return limitFailedGuesses([{ limit: getStaffRateLimits(context).inviteByIp, key: ipAddress }], attempt);
+export function limitInviteAttempts(context, ipAddress, attempt) {
+  return limitFailedAttempts([{ limit: getStaffRateLimits(context).inviteByIp, key: ipAddress }], attempt);
 }
 
 /** Adds `userId` to the invite's hostel. Of concurrent calls, the conditional update lets one succeed. */
@@ -31,7 +31,7 @@ export async function redeemInvite(transaction, { userId, inviteCode, now }) {
 
 /** Redeems `inviteCode` for an existing account, and returns the updated account. */
 export function joinHostelStaff(context, { userId, inviteCode, ipAddress }) {
-  return limitInviteGuesses(context, ipAddress, () =>
+  return limitInviteAttempts(context, ipAddress, () =>
     runTransaction(context.pool, async (transaction) => {
       await redeemInvite(transaction, { userId, inviteCode, now: context.clock.now() });
       return findAccountById(transaction, userId);

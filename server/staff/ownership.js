@@ -26,6 +26,8 @@ export async function transferOwnership({ pool, settings }, session, userId) {
       [userId, session.hostelId],
     );
     await enqueueMail(transaction, {
+      hostelId: session.hostelId,
+      category: 'ownership',
       to: requireRecord(newOwner).email,
       subject: `You now own ${hostel.name} on Bunkside`,
       content: {

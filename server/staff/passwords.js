@@ -1,14 +1,14 @@
 import { runTransaction } from '../database/queries.js';
+import { createFieldError } from '../fieldError.js';
 import { requireRecord } from '../http/errors.js';
 import { hashPassword, verifyPassword } from '../sessions/secrets.js';
 import { findAccountById } from './accounts.js';
-import { createFieldError } from './errors.js';
-import { getStaffRateLimits, limitFailedGuesses } from './rateLimits.js';
+import { getStaffRateLimits, limitFailedAttempts } from './rateLimits.js';
 
 /** Throws 401 on `fieldName` unless `password` is the current password of `userId`. */
 export function assertCurrentPassword(context, { userId, password, fieldName }) {
   const counters = [{ limit: getStaffRateLimits(context).passwordCheckByUser, key: userId }];
-  return limitFailedGuesses(counters, async () => {
+  return limitFailedAttempts(counters, async () => {
     const account = requireRecord(await findAccountById(context.pool, userId));
     const isCorrect = await verifyPassword(account.password_hash, password);
     if (!isCorrect) throw createFieldError(401, 'incorrect_password', fieldName, 'Incorrect password');

@@ -15,7 +15,7 @@ const LIMIT_OPTIONS = {
   resetByIp: { ...HOUR, points: 50 },
   passwordCheckByUser: { ...QUARTER_HOUR, points: 10 },
 };
-const FAILED_GUESS_CODES = ['incorrect_credentials', 'incorrect_password', 'invalid_invite'];
+const AUTHENTICATION_ERROR_CODES = ['incorrect_credentials', 'incorrect_password', 'invalid_invite'];
 
 // Each limiter starts a cleanup timer, so a server creates them once.
 const rateLimitsByContext = new WeakMap();
@@ -33,15 +33,16 @@ export function getStaffRateLimits(context) {
 }
 
 /**
- * Runs `attempt` under each `{ limit, key }` of `counters`, and counts only a failed guess.
+ * Runs `attempt` under each `{ limit, key }` of `counters`, and counts only an authentication failure.
  * Points are consumed first and refunded afterwards, so that parallel guesses cannot exceed a limit.
  */
-export async function limitFailedGuesses(counters, attempt) {
+export async function limitFailedAttempts(counters, attempt) {
   const refundPoints = () => Promise.all(counters.map(({ limit, key }) => limit.refund(key)));
   for (const { limit, key } of counters) await limit.consume(key);
   const result = await attempt().catch(async (error) => {
-    const isFailedGuess = error instanceof HttpError && FAILED_GUESS_CODES.includes(error.code);
-    if (!isFailedGuess) await refundPoints();
+    const isAuthenticationError =
+      error instanceof HttpError && AUTHENTICATION_ERROR_CODES.includes(error.code);
+    if (!isAuthenticationError) await refundPoints();
     throw error;
   });
   await refundPoints();

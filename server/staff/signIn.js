@@ -1,7 +1,7 @@
+import { createFieldError } from '../fieldError.js';
 import { generateSecretKey, hashPassword, verifyPassword } from '../sessions/secrets.js';
 import { findAccountByEmail } from './accounts.js';
-import { createFieldError } from './errors.js';
-import { getStaffRateLimits, limitFailedGuesses } from './rateLimits.js';
+import { getStaffRateLimits, limitFailedAttempts } from './rateLimits.js';
 
 // Verified for an unknown email, so that the response time does not reveal which emails have an account.
 const DUMMY_PASSWORD_HASH = await hashPassword(generateSecretKey());
@@ -15,7 +15,7 @@ export function authenticateAccount(context, { email, password, ipAddress }) {
     { limit: limits.signInByIp, key: ipAddress },
     { limit: limits.signInByEmail, key: email },
   ];
-  return limitFailedGuesses(counters, async () => {
+  return limitFailedAttempts(counters, async () => {
     const account = await findAccountByEmail(context.pool, email);
     const isCorrect = await verifyPassword(account?.password_hash ?? DUMMY_PASSWORD_HASH, password);
     if (account && isCorrect) return account;

@@ -1,8 +1,8 @@
 import { queryRow, runTransaction } from '../database/queries.js';
+import { createFieldError } from '../fieldError.js';
 import { hashPassword } from '../sessions/secrets.js';
 import { findAccountById } from './accounts.js';
-import { createFieldError } from './errors.js';
-import { limitInviteGuesses, redeemInvite } from './inviteRedemption.js';
+import { limitInviteAttempts, redeemInvite } from './inviteRedemption.js';
 import { getStaffRateLimits } from './rateLimits.js';
 
 /** One transaction, so that a refused `inviteCode` leaves no account behind. */
@@ -32,5 +32,5 @@ async function insertAccount({ pool, clock }, { name, email, password, inviteCod
 export async function createAccount(context, { ipAddress, ...input }) {
   await getStaffRateLimits(context).signUpByIp.consume(ipAddress);
   if (!input.inviteCode) return insertAccount(context, input);
-  return limitInviteGuesses(context, ipAddress, () => insertAccount(context, input));
+  return limitInviteAttempts(context, ipAddress, () => insertAccount(context, input));
 }

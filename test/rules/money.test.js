@@ -4,6 +4,7 @@ import { createSchema } from '@bunkside/rules/fields.js';
 import {
   createAmountField,
   createCurrencyField,
+  formatMoney,
   formatPrice,
   parseAmount,
   sumAmounts,
@@ -68,4 +69,26 @@ test('an amount field without a sibling uses the currency of the context', () =>
   const schema = createSchema({ price: createAmountField({ label: 'Price' }) });
 
   assert.equal(schema.validateSync({ price: '8,5' }, { context: { currency: 'EUR' } }).price, '8.50');
+});
+
+const FORMATTED_AMOUNTS = [
+  ['20', 'EUR', '€20.00'],
+  ['999.5', 'EUR', '€999.50'],
+  ['1250000', 'IDR', 'IDR 1,250,000.00'],
+  ['150000', 'JPY', '¥150,000'],
+  ['1250.125', 'KWD', 'KWD 1,250.125'],
+];
+
+for (const [amount, currency, expected] of FORMATTED_AMOUNTS) {
+  test(`formatMoney shows ${amount} ${currency} as ${expected}`, () => {
+    assert.equal(formatMoney(amount, currency), expected);
+  });
+
+  test(`parseAmount accepts the displayed text ${expected}`, () => {
+    assert.equal(Number(parseAmount(expected, currency).amount), Number(amount));
+  });
+}
+
+test('parseAmount refuses a currency symbol between digits', () => {
+  assert.deepEqual(parseAmount('8€50', 'EUR'), { error: 'Enter an amount like 12.00' });
 });

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { createGuestPasswordField } from '@bunkside/rules/guestPassword.js';
 import { formatCountdown, getLockoutRemainingMs } from '@bunkside/rules/lockout.js';
 import {
-  findDepartureProblem,
+  findDepartureError,
   getAccessEndDate,
   hasAccessEnded,
   isPasswordRequired,
@@ -29,7 +29,7 @@ test('the password is required only after the maximum date', () => {
 
 test('an unchanged departure date is accepted after it has passed', () => {
   const dates = { departureDate: '2027-07-10', currentDate: '2027-07-10', today: '2027-07-11' };
-  assert.equal(findDepartureProblem(dates), null);
+  assert.equal(findDepartureError(dates), null);
 });
 
 test('a lockout lasts 10 minutes from the last failure', () => {

@@ -3,8 +3,8 @@
 import { randomUUID } from 'node:crypto';
 import { foldText } from '@bunkside/rules/text.js';
 import { DAY_MS, HOUR_MS } from '@bunkside/rules/time.js';
-import { queryRow } from '../../server/database/queries.js';
 import { generateSecretKey, hashPassword } from '../../server/sessions/secrets.js';
+import { insertRow as insertDatabaseRow } from '../../server/sql/rows.js';
 import { createHttpClient } from './httpClient.js';
 
 export const GUEST_PASSWORD = 'river42';
@@ -16,13 +16,7 @@ const [guestPasswordHash, staffPasswordHash] = await Promise.all(
 let hostelCount = 0;
 
 export function insertRow(server, table, columns) {
-  const names = Object.keys(columns);
-  const placeholders = names.map((name, index) => `$${index + 1}`);
-  return queryRow(
-    server.pool,
-    `INSERT INTO ${table} (${names}) VALUES (${placeholders}) RETURNING *`,
-    Object.values(columns),
-  );
+  return insertDatabaseRow(server.pool, table, columns);
 }
 
 function createPerson(server, row, { role, hostelId }) {

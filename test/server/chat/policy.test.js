@@ -14,12 +14,8 @@ async function assertRevoked(chat, expectedCode) {
   assert.deepEqual(chat.getBodies(), []);
 }
 
-function blockGuest(hostel, blocker, blocked) {
-  return insertRow(server, 'blocks', {
-    hostel_id: hostel.id,
-    blocker_id: blocker.id,
-    blocked_id: blocked.id,
-  });
+function blockGuest(blocker, blocked) {
+  return blocker.put(`/guests/${blocked.id}/block`);
 }
 
 test('a guest who is checked out never gets the next message', async () => {
@@ -102,8 +98,8 @@ test('a blocked word is refused by name', async () => {
 });
 
 test('a block hides live messages in both directions', async () => {
-  const { hostel, ana, ben, owner } = await createChatRoom(server);
-  await blockGuest(hostel, ana, ben);
+  const { ana, ben, owner } = await createChatRoom(server);
+  await blockGuest(ana, ben);
 
   await ana.chat.sendMessage('From Ana');
   await ben.chat.sendMessage('From Ben');
@@ -120,10 +116,10 @@ test('a block hides live messages in both directions', async () => {
 });
 
 test('a block hides history and quotes', async () => {
-  const { hostel, ana, ben, owner } = await createChatRoom(server);
+  const { ana, ben, owner } = await createChatRoom(server);
   const { message } = await ben.chat.sendMessage('From Ben');
   await owner.chat.sendMessage('Reply', { replyToId: message.id });
-  await blockGuest(hostel, ana, ben);
+  await blockGuest(ana, ben);
 
   const { body: history } = await ana.get('/messages');
 

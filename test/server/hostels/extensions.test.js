@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { createGuest, createHostel, GUEST_PASSWORD } from '../../support/factories.js';
+import { createGuest, createHostel, GUEST_PASSWORD, insertRow } from '../../support/factories.js';
 import { createDepartingGuest, sumInsights } from '../../support/hostelInfo.js';
 import { useTestServer } from '../../support/useTestServer.js';
 
-const server = await useTestServer();
+// One test causes a database error, which would be logged.
+const server = await useTestServer({ logOptions: { level: 'silent' } });
 
 /** Creates a guest who joins on 8 July 2027 and leaves on the 12th. */
 async function createStay() {
@@ -56,6 +57,27 @@ describe('POST /me/extension', () => {
     const { guest } = await createStay();
     const { body } = await guest.post('/me/extension', { departureDate: '2027-07-11' });
     assert.match(body.fields.departureDate, /after your current departure/);
+  });
+
+  test('keeps the latest of concurrent dates, and counts each night once', async () => {
+    const { hostel, guest } = await createStay();
+    const dates = ['2027-07-18', '2027-07-13', '2027-07-17', '2027-07-14', '2027-07-16'];
+    await Promise.all(dates.map((departureDate) => guest.post('/me/extension', { departureDate })));
+    assert.equal((await guest.get('/me')).body.departureDate, '2027-07-18');
+    assert.equal((await sumInsights(server, hostel)).extensionNights, 6);
+  });
+
+  test('rolls the date back when the count cannot be stored', async () => {
+    const { hostel, guest } = await createStay();
+    const maxInteger = 2 ** 31 - 1;
+    await insertRow(server, 'insight_counts', {
+      hostel_id: hostel.id,
+      date: '2027-07-08',
+      metric: 'extensions',
+      count: maxInteger,
+    });
+    await guest.post('/me/extension', { departureDate: '2027-07-14' });
+    assert.equal((await guest.get('/me')).body.departureDate, '2027-07-12');
   });
 
   test('requires a date', async () => {

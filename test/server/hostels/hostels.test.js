@@ -10,9 +10,9 @@ import {
   createStaff,
 } from '../../support/factories.js';
 import { createHttpClient } from '../../support/httpClient.js';
+import { waitForEmptyQueue } from '../../support/jobs.js';
 import { uploadTestPhoto } from '../../support/photos.js';
 import { useTestServer } from '../../support/useTestServer.js';
-import { waitUntil } from '../../support/waitUntil.js';
 
 const server = await useTestServer();
 
@@ -234,8 +234,7 @@ describe('the reservation link email', () => {
   const reservationUrl = 'https://new.example/book';
 
   async function findOwnerMessages(hostel) {
-    const selectJob = "SELECT id FROM graphile_worker.jobs WHERE task_identifier = 'send_mail'";
-    await waitUntil(async () => !(await queryRow(server.pool, selectJob)));
+    await waitForEmptyQueue(server);
     return server.mailbox.findMessages(hostel.owner.row.email);
   }
 

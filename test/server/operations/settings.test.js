@@ -43,3 +43,16 @@ test('by default the server listens on loopback and trusts no proxy', () => {
 
   assert.deepEqual({ host, trustProxy }, { host: '127.0.0.1', trustProxy: false });
 });
+
+for (const range of ['10.0.0.0/99', '10.0.0.0/eight', '0.0.0.0/0']) {
+  test(`TRUST_PROXY is named for the range ${range}`, () => {
+    assert.throws(() => readSettings({ ...REQUIRED_VARIABLES, TRUST_PROXY: range }), {
+      message: /^TRUST_PROXY must/,
+    });
+  });
+}
+
+test('TRUST_PROXY accepts addresses, ranges and range names', () => {
+  const proxyList = '::1, 10.0.0.0/8, loopback';
+  assert.equal(readSettings({ ...REQUIRED_VARIABLES, TRUST_PROXY: proxyList }).trustProxy, proxyList);
+});

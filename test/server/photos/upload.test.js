@@ -5,7 +5,9 @@ import { crc32 } from 'node:zlib';
 import { MAX_PHOTO_BYTES } from '@bunkside/rules/limits.js';
 import { DAY_MS } from '@bunkside/rules/time.js';
 import sharp from 'sharp';
-import { deleteAbandonedPhotos } from '../../../server/photos/cleanup.js';
+import { runTransaction } from '../../../server/database/queries.js';
+import { deleteAbandonedPhotos, deleteUnusedPhotos } from '../../../server/photos/cleanup.js';
+import { assertPhotosUsable } from '../../../server/photos/ownership.js';
 import { createActivity, createGuest, createHostel } from '../../support/factories.js';
 import { createTestImage, postPhoto, uploadTestPhoto } from '../../support/photos.js';
 import { useTestServer } from '../../support/useTestServer.js';
@@ -115,4 +117,15 @@ test('an unwritable photo directory answers 503', async (context) => {
   const { status, body } = await postPhoto(owner, await createTestImage().jpeg().toBuffer());
 
   assert.deepEqual([status, body.code], [503, 'photo_storage_unavailable']);
+});
+
+test('the cleanup keeps a photo that a concurrent save has locked', async () => {
+  const url = await uploadTestPhoto(owner);
+
+  await runTransaction(server.pool, async (transaction) => {
+    await assertPhotosUsable(transaction, { id: owner.id, hostelId: hostel.id }, 'photos', [url]);
+    await deleteUnusedPhotos(server.context, { urls: [url] });
+  });
+
+  assert.equal((await server.anonymous.get(url)).status, 200);
 });

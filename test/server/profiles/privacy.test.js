@@ -7,8 +7,9 @@ import { DAY_MS } from '@bunkside/rules/time.js';
 import { queryRow } from '../../../server/database/queries.js';
 import { eraseOldStays } from '../../../server/profiles/erasure.js';
 import { connectChat } from '../../support/chatClient.js';
-import { createActivity, createGuest, createHostel, GUEST_PASSWORD } from '../../support/factories.js';
+import { createActivity, createGuest, createHostel } from '../../support/factories.js';
 import { createHttpClient } from '../../support/httpClient.js';
+import { postJoin } from '../../support/joinRequests.js';
 import { uploadTestPhoto } from '../../support/photos.js';
 import { postMessage } from '../../support/postMessage.js';
 import { findTablesContaining } from '../../support/searchDatabase.js';
@@ -28,12 +29,7 @@ async function expectSuccess(request) {
 }
 
 function requestJoin(identity) {
-  return server.anonymous.post('/guest/join', {
-    hostelId: hostel.id,
-    password: GUEST_PASSWORD,
-    departureDate: DEPARTURE_DATE,
-    ...identity,
-  });
+  return postJoin(server, hostel, { departureDate: DEPARTURE_DATE, ...identity });
 }
 
 function createIdentity() {
@@ -200,6 +196,12 @@ describe('eraseOldStays', () => {
     await useEveryFeature();
     await leaveAndRunErasure(90);
     await assertNotStored([guest.identity.email, guest.photoName, guest.destination]);
+  });
+
+  test('it deletes the guest’s list of blocked guests', async () => {
+    await expectSuccess(guest.put(`/guests/${observer.id}/block`));
+    await leaveAndRunErasure(90);
+    assert.ok(!(await findTablesContaining(server.pool, guest.id)).includes('public.blocks'));
   });
 
   test('it keeps the profile of a long stay that has not ended', async () => {

@@ -201,3 +201,8 @@ describe('GET /guests', () => {
     assert.equal((await hostel.owner.get(`/guests/${otherGuest.id}`)).status, 404);
   });
 });
+
+test('a refused photo leaves the departure date of the same request unsaved', async () => {
+  await ana.put('/me', { departureDate: '2027-07-15', photoUrl: await uploadTestPhoto(hostel.owner) });
+  assert.equal((await ana.get('/me')).body.departureDate, '2027-07-12');
+});

@@ -1,10 +1,9 @@
 import assert from 'node:assert/strict';
 import { beforeEach, describe, test } from 'node:test';
-import { queryRow } from '../../../server/database/queries.js';
 import { createGuest, createHostel, createStaff } from '../../support/factories.js';
+import { waitForEmptyQueue } from '../../support/jobs.js';
 import { postMessage } from '../../support/postMessage.js';
 import { useTestServer } from '../../support/useTestServer.js';
-import { waitUntil } from '../../support/waitUntil.js';
 
 const server = await useTestServer();
 let hostel;
@@ -28,8 +27,7 @@ async function listReports(staff = hostel.owner) {
 }
 
 async function listDeliveredMail(staff) {
-  const selectMailJob = "SELECT id FROM graphile_worker.jobs WHERE task_identifier = 'send_mail'";
-  await waitUntil(async () => !(await queryRow(server.pool, selectMailJob)));
+  await waitForEmptyQueue(server);
   return server.mailbox.findMessages(staff.row.email);
 }
 

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { before, describe, test } from 'node:test';
-import { MAX_MAILS_PER_DAY } from '@bunkside/rules/signups.js';
+import { MAX_MAILS_PER_DAY } from '@bunkside/rules/limits.js';
 import { queryRows } from '../../../server/database/queries.js';
-import { getMailLimit } from '../../../server/signups/mailLimit.js';
+import { getMailLimit } from '../../../server/mail/mailLimit.js';
 import { sendSignupMail } from '../../../server/signups/queuedMail.js';
 import { createStaff } from '../../support/factories.js';
 import { createSignupFixture, createUniqueEmail } from '../../support/signups.js';
@@ -92,7 +92,7 @@ describe('sending confirmations', () => {
 
   test('stops at the hostel’s daily limit', async () => {
     const { hostel, postConfirmations } = await createRecipients();
-    await getMailLimit(server.context).consume(hostel.id, MAX_MAILS_PER_DAY - 1);
+    await getMailLimit(server.context).consume(`${hostel.id}:signup`, MAX_MAILS_PER_DAY - 1);
     assert.deepEqual((await postConfirmations()).body, { sent: 1, failed: 1 });
     assert.equal((await postConfirmations()).status, 429);
   });

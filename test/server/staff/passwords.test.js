@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { HOUR_MS } from '@bunkside/rules/time.js';
 import { queryRow } from '../../../server/database/queries.js';
 import { createAccount, STAFF_PASSWORD } from '../../support/factories.js';
+import { waitForEmptyQueue, waitForFailedJob } from '../../support/jobs.js';
 import {
   extractResetLink,
   getSessionStatus,
@@ -10,7 +11,6 @@ import {
   signInStaff,
 } from '../../support/staffRequests.js';
 import { useTestServer } from '../../support/useTestServer.js';
-import { waitUntil } from '../../support/waitUntil.js';
 
 const NEW_PASSWORD = 'a new password';
 const server = await useTestServer();
@@ -73,7 +73,7 @@ test('a reset request answers a known and an unknown email alike', async () => {
 test('a reset request for an unknown email sends no mail', async () => {
   await server.anonymous.post('/staff/forgot-password', { email: 'stranger@hostel.example' });
 
-  await waitUntil(async () => !(await queryRow(server.pool, 'SELECT id FROM graphile_worker.jobs')));
+  await waitForEmptyQueue(server);
 
   assert.deepEqual(server.mailbox.findMessages('stranger@hostel.example'), []);
 });
@@ -137,9 +137,7 @@ test('a reset mail that fails while the SMTP server is down is retried', async (
   const { row } = await createAccount(server);
   server.mailbox.isAvailable = false;
   await server.anonymous.post('/staff/forgot-password', { email: row.email });
-  const failedJob = await waitUntil(() =>
-    queryRow(server.pool, 'SELECT id FROM graphile_worker.jobs WHERE last_error IS NOT NULL'),
-  );
+  const failedJob = await waitForFailedJob(server);
 
   server.mailbox.isAvailable = true;
   await server.pool.query('SELECT graphile_worker.reschedule_jobs($1, run_at => now())', [[failedJob.id]]);

@@ -22,7 +22,12 @@ export function createRecordFactory(server, hostel) {
     createPlaceId: () => insertRecord('places', { name: 'Museum', category: 'museum', lat: 0, lng: 0 }),
     createBarId: () => insertRecord('device_restrictions', { device_hash: randomUUID(), barred_at: now }),
     createReportId: async () =>
-      insertRecord('reports', { guest_id: await createGuestId(), reason: 'spam', created_at: now }),
+      insertRecord('reports', {
+        guest_id: await createGuestId(),
+        guest_device_hash: 'device-hash',
+        reason: 'spam',
+        created_at: now,
+      }),
     createRefundId: async () =>
       insertRecord('refunds', {
         activity_id: await createActivityId(),

@@ -1,4 +1,4 @@
-import { HttpError } from '../http/errors.js';
+import { HttpError } from './http/errors.js';
 
 /** Returns an HttpError whose message a form also shows beside `fieldName`. */
 export function createFieldError(status, code, fieldName, message) {

@@ -1,8 +1,7 @@
 // Staff actions on one guest. Each takes `(transaction, { session, membershipId, now })`.
 import { formatTimestamp } from '@bunkside/rules/zonedTime.js';
-import { queryRow } from '../database/queries.js';
-import { requireRecord } from '../http/errors.js';
 import { incrementInsight } from '../insights/counters.js';
+import { findRestrictableDevice } from '../safety/restrictableDevice.js';
 import { lockOpenStay, saveDeparture } from './departure.js';
 import { barDevice, clearDeviceApproval, lockDevice, requireDeviceApproval } from './deviceRestrictions.js';
 import { endStay } from './endStay.js';
@@ -26,16 +25,11 @@ export async function checkOutGuest(transaction, { session: { hostelId }, member
   });
 }
 
-/** Accepts an ended stay, so that a reported guest cannot avoid the bar by leaving and joining again. */
+/** Accepts an ended or deleted stay, so that a reported guest cannot avoid the bar by joining again. */
 export async function removeGuest(transaction, { session: { hostelId }, membershipId, now }) {
-  const { device_hash: deviceHash } = requireRecord(
-    await queryRow(transaction, 'SELECT device_hash FROM memberships WHERE id = $1 AND hostel_id = $2', [
-      membershipId,
-      hostelId,
-    ]),
-  );
-  const openStay = await lockDevice(transaction, { hostelId, deviceHash });
-  await barDevice(transaction, { hostelId, deviceHash }, now);
+  const device = await findRestrictableDevice(transaction, { hostelId, guestId: membershipId });
+  const openStay = await lockDevice(transaction, device);
+  await barDevice(transaction, device, now);
   if (openStay) await endStay(transaction, { membershipId: openStay.id, reason: 'removed', now });
 }
 

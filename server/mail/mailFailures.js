@@ -1,4 +1,4 @@
-import { MAX_MAILS_PER_DAY } from '@bunkside/rules/signups.js';
+import { MAX_MAILS_PER_DAY } from '@bunkside/rules/limits.js';
 import { isPermanentMailError } from '../mail/smtpMailer.js';
 
 export const FAILURE_MESSAGES = {
