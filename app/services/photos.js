@@ -66,8 +66,6 @@ export async function uploadPhoto(asset, { token, onProgress }) {
     url: '/photos',
     method: 'POST',
     data: form,
-    // Without it axios defaults to a URL-encoded type, which Android's OkHttp rejects for a multipart body.
-    headers: { 'Content-Type': 'multipart/form-data' },
     token,
     timeout: UPLOAD_TIMEOUT_MS,
     onUploadProgress: ({ progress = 0 }) => onProgress?.(progress),

@@ -1,4 +1,4 @@
-// UIKit ignores a request to present a view controller while another is being dismissed.
+// UIKit ignores a request to present or dismiss a view controller while another is being dismissed.
 import { Platform } from 'react-native';
 
 const IOS_DISMISSAL_MS = 150;

@@ -5,7 +5,7 @@ import Button from '../Button';
 import SheetFrame from './SheetFrame';
 
 /** Renders the pending request of services/confirm.js when it is the topmost host. */
-export default function ConfirmHost() {
+export default function ConfirmHost({ isNested }) {
   const hostId = useId();
   const { hostIds, request } = useSyncExternalStore(subscribeToConfirmState, getConfirmState);
   useEffect(() => registerConfirmHost(hostId), [hostId]);
@@ -21,7 +21,7 @@ export default function ConfirmHost() {
     </>
   );
   return (
-    <SheetFrame title={title} footer={footer} onClose={() => settle(null)}>
+    <SheetFrame title={title} footer={footer} isNested={isNested} onClose={() => settle(null)}>
       <AppText>{message}</AppText>
     </SheetFrame>
   );

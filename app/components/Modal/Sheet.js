@@ -6,5 +6,5 @@ import SheetFrame from './SheetFrame';
  * only while it is `visible`. Use `padded={false}` for ListRows, and `scrollable={false}` for a virtualized list.
  */
 export default function Sheet({ visible, ...frameProps }) {
-  return visible ? <SheetFrame overlay={<ConfirmHost />} {...frameProps} /> : null;
+  return visible ? <SheetFrame overlay={<ConfirmHost isNested />} {...frameProps} /> : null;
 }

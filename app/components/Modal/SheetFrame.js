@@ -1,14 +1,14 @@
-import { useEffect, useState } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../../constants/layout';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { KeyboardAvoidingView } from '../../services/keyboard';
-import { recordSheetDismissal, waitForSheetDismissal } from '../../services/sheetDismissal';
 import AppText from '../AppText';
 import Entrance from '../Entrance';
 import Gradient from '../Gradient';
 import IconButton from '../IconButton';
+import SheetModal from './SheetModal';
+import SheetScrollView from './SheetScrollView';
 
 const MAX_HEIGHT_RATIO = 0.8;
 
@@ -20,29 +20,20 @@ export default function SheetFrame({
   padded = true,
   footer,
   overlay,
+  isNested,
   children,
 }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
-  const [isPresented, setIsPresented] = useState(false);
-
-  useEffect(() => {
-    waitForSheetDismissal().then(() => setIsPresented(true));
-    return recordSheetDismissal;
-  }, []);
 
   return (
-    <Modal
-      visible={isPresented}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <SheetModal label={title} isNested={isNested} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
+        // The keyboard covers the home indicator, so the sheet's bottom padding goes under it.
+        keyboardVerticalOffset={-insets.bottom}
+        onAccessibilityEscape={onClose}
         style={[styles.scrim, { paddingTop: insets.top + SPACING.sm }]}
       >
         <Entrance
@@ -67,12 +58,9 @@ export default function SheetFrame({
             <IconButton icon="close" label="Close" variant="header" onPress={onClose} />
           </Gradient>
           {scrollable ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={padded ? styles.paddedBody : styles.listBody}
-            >
+            <SheetScrollView contentContainerStyle={padded ? styles.paddedBody : styles.listBody}>
               {children}
-            </ScrollView>
+            </SheetScrollView>
           ) : (
             <View style={styles.fill}>{children}</View>
           )}
@@ -81,7 +69,7 @@ export default function SheetFrame({
         <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={StyleSheet.absoluteFill} />
       </KeyboardAvoidingView>
       {overlay}
-    </Modal>
+    </SheetModal>
   );
 }
 

@@ -1,0 +1,43 @@
+import { useEffect, useState } from 'react';
+import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
+import { recordSheetDismissal, waitForSheetDismissal } from '../../services/sheetDismissal';
+
+/** Shows `children` over the app for as long as it is mounted. `isNested` is true inside another SheetModal. */
+export default function SheetModal({ isNested = false, ...props }) {
+  // When two nested modals close together, UIKit dismisses only the inner one, and the outer one blocks touches.
+  return isNested && Platform.OS === 'ios' ? <Overlay {...props} /> : <PresentedModal {...props} />;
+}
+
+function PresentedModal({ label, onClose, children }) {
+  const [isPresented, setIsPresented] = useState(false);
+
+  useEffect(() => {
+    waitForSheetDismissal().then(() => setIsPresented(true));
+    return recordSheetDismissal;
+  }, []);
+
+  return (
+    <Modal
+      visible={isPresented}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      {children}
+    </Modal>
+  );
+}
+
+function Overlay({ children }) {
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
+
+  return (
+    <View accessibilityViewIsModal style={StyleSheet.absoluteFill}>
+      {children}
+    </View>
+  );
+}
