@@ -1,10 +1,14 @@
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { getExportDirectory } from './sessionFiles';
 
-/** Writes the text `content` to the cache directory and opens the system share sheet for it. */
+/**
+ * Writes the text `content` to a file and opens the system share sheet for it. The file stays until the
+ * session ends, because on Android the receiving app can read it after shareAsync resolves.
+ */
 export async function saveFile({ filename, mimeType, content }) {
-  const file = new File(Paths.cache, filename);
-  file.create({ overwrite: true });
+  const file = new File(getExportDirectory(), filename);
+  file.create({ intermediates: true, overwrite: true });
   file.write(content);
   await shareAsync(file.uri, { mimeType });
 }

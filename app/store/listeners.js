@@ -1,6 +1,7 @@
 import { createListenerMiddleware } from '@reduxjs/toolkit';
 import { baseApi } from '../services/api/baseApi';
 import { meApi } from '../services/api/meApi';
+import { deleteSessionFiles } from '../services/sessionFiles';
 import { showToast } from '../services/toast';
 import { deleteStoredCache } from './cachePersistence';
 import { selectIsOffline } from './networkSlice';
@@ -20,7 +21,7 @@ export function createListeners() {
   listenForChange((state) => state.session, storeSession);
   listenForChange(selectCacheOwner, (owner, dispatch) => {
     dispatch(baseApi.util.resetApiState());
-    return deleteStoredCache();
+    return Promise.all([deleteStoredCache(), deleteSessionFiles()]);
   });
   listenForChange(selectIsOffline, (isOffline, dispatch) => {
     const { onOffline, onOnline } = baseApi.internalActions;
