@@ -7,6 +7,7 @@ export default function Photo({ url, size = 'list', label = '', ...imageProps })
     <Image
       source={{ uri: `${SERVER_URL}${url}?size=${size}` }}
       recyclingKey={url}
+      accessible={label !== ''}
       accessibilityLabel={label}
       contentFit="cover"
       {...imageProps}

@@ -1,10 +1,12 @@
 import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import AppText from './AppText';
 import IconButton from './IconButton';
 import Row from './Row';
 
 /** `unitLabel` names the buttons, as in "More nights". `valueLabel` is the visible text, as in "2 nights". */
 export default function Stepper({ value, min, max, unitLabel, valueLabel = String(value), onChange }) {
+  useAnnouncement(valueLabel);
   return (
     <Row>
       <IconButton

@@ -1,6 +1,7 @@
 import { useCallback, useState } from 'react';
 import { Keyboard, useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
+import ChatAnnouncer from '../components/chat/ChatAnnouncer';
 import ChatHistory from '../components/chat/ChatHistory';
 import Composer from '../components/chat/Composer';
 import PinnedBanner from '../components/chat/PinnedBanner';
@@ -47,6 +48,7 @@ export default function ChatRoomScreen({ navigation }) {
       ]}
       headerCard={pinnedBanner}
     >
+      <ChatAnnouncer />
       <ChatHistory now={now} onOpenSheet={openSheet} />
       <Composer now={now} />
       <PinnedBroadcastsSheet visible={sheet.name === 'pins'} pins={pins} now={now} onClose={closeSheet} />

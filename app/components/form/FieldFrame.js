@@ -1,8 +1,10 @@
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import AppText from '../AppText';
 
 /** Puts `label` above a control, and `error` or else `hint` below it. */
 export default function FieldFrame({ label, hint, error, style, children }) {
+  useAnnouncement(error);
   return (
     <View style={[styles.field, style]}>
       {Boolean(label) && (
