@@ -1,5 +1,4 @@
 import { getDatePart } from '@bunkside/rules/time.js';
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/layout';
@@ -11,6 +10,7 @@ import ChipRow from '../ChipRow';
 import EmptyState from '../EmptyState';
 import GuestStaySheet from '../Modal/GuestStaySheet';
 import QueryState from '../QueryState';
+import ResultList from '../ResultList';
 import BarCard from './BarCard';
 import DeskGuestCard from './DeskGuestCard';
 import { groupDeskItems } from './deskItems';
@@ -35,8 +35,6 @@ const EMPTY_STATES = {
   },
   search: { icon: 'magnify', tone: 'muted', title: 'No matches', message: 'Try another name or email.' },
 };
-// By default FlashList keeps the visible rows still, which would hide a new request above them.
-const SCROLL_ANCHORING = { disabled: true };
 
 /** Waiting guests stay at the top, whichever filter is chosen. */
 export default function DeskList({ guests, searchText }) {
@@ -74,7 +72,7 @@ export default function DeskList({ guests, searchText }) {
           />
         ))}
       </ChipRow>
-      <FlashList
+      <ResultList
         data={[...groups.waiting, ...groups[filter]]}
         keyExtractor={(item) => item.record.id}
         getItemType={(item) => item.type}
@@ -82,9 +80,6 @@ export default function DeskList({ guests, searchText }) {
         ListEmptyComponent={
           filter === 'barred' ? <QueryState query={barsQuery}>{() => emptyState}</QueryState> : emptyState
         }
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
         contentContainerStyle={{ paddingBottom: bottomInset + SPACING.lg }}
       />
       {selectedGuest && (

@@ -1,13 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/layout';
 import { useAction } from '../../hooks/useAction';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import Entrance from '../Entrance';
 import QueryState from '../QueryState';
-
-// FlashList's default keeps the first visible row in place, which hides an activity inserted above it.
-const SCROLL_ANCHORING = { disabled: true };
+import ResultList from '../ResultList';
 
 /** A refreshable list of the Activities tab. Without items, it shows `skeleton`, the error or `emptyState`. */
 export default function BoardList({ query, skeleton, emptyState, data = [], ...listProps }) {
@@ -26,12 +23,11 @@ export default function BoardList({ query, skeleton, emptyState, data = [], ...l
   }
   return (
     <Entrance style={styles.fill}>
-      <FlashList
+      <ResultList
         data={data}
         contentContainerStyle={contentStyle}
         keyExtractor={getItemKey}
         ItemSeparatorComponent={Separator}
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
         refreshing={isRefreshing}
         onRefresh={refresh}
         {...listProps}

@@ -1,5 +1,6 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/layout';
+import { useBackButton } from '../../hooks/useBackButton';
 import AppText from '../AppText';
 import Card from '../Card';
 import Entrance from '../Entrance';
@@ -9,6 +10,7 @@ import PinDetails from './PinDetails';
 
 /** The floating card of the selected pin. Its text scrolls when the map is too short for it. */
 export default function PinCard({ pin, onClose, onLayout }) {
+  useBackButton(onClose);
   return (
     <Entrance style={styles.frame} onLayout={onLayout}>
       <Card role="region" aria-label={pin.name} style={styles.card}>

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/layout';
@@ -6,6 +5,7 @@ import { useBottomInset } from '../../hooks/useBottomInset';
 import Button from '../Button';
 import EmptyState from '../EmptyState';
 import Notice from '../Notice';
+import ResultList from '../ResultList';
 import PlaceRow from './PlaceRow';
 
 /** A new `scrollKey` scrolls to the top. `hasPlaces` is false when the hostel has none at all. */
@@ -34,13 +34,11 @@ export default function PlaceList({ pins, scrollKey, hasPlaces, availability, on
     </Notice>
   );
   return (
-    <FlashList
+    <ResultList
       ref={listRef}
       data={pins}
       keyExtractor={(pin) => pin.id}
       renderItem={({ item }) => <PlaceRow pin={item} onPress={() => onSelect(item)} />}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingTop: SPACING.xs, paddingBottom: bottomInset + SPACING.md }}
       ListHeaderComponent={availability.status === 'failed' && hasPlaces ? failureNotice : null}
       ListEmptyComponent={<EmptyPlaceList hasPlaces={hasPlaces} onAddPlace={onAddPlace} />}

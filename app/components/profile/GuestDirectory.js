@@ -1,7 +1,6 @@
 import { formatCountry } from '@bunkside/rules/countries.js';
 import { includesTag, isSameTag, listInterestsByFrequency } from '@bunkside/rules/interests.js';
 import { matchesSearch } from '@bunkside/rules/text.js';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/layout';
@@ -9,6 +8,7 @@ import { useBottomInset } from '../../hooks/useBottomInset';
 import Chip from '../Chip';
 import ChipRow from '../ChipRow';
 import EmptyState from '../EmptyState';
+import ResultList from '../ResultList';
 import GuestCard from './GuestCard';
 import ProfileNudge from './ProfileNudge';
 
@@ -63,12 +63,9 @@ export default function GuestDirectory({ guests, searchText, onSelect }) {
     </View>
   );
   return (
-    <FlashList
+    <ResultList
       data={matchingGuests}
       keyExtractor={(guest) => guest.id}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingBottom: bottomInset + SPACING.md }}
       ListHeaderComponent={header}
       ListEmptyComponent={guests.length === 0 ? NO_GUESTS : NO_MATCHES}

@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/layout';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import EmptyState from '../EmptyState';
+import ResultList from '../ResultList';
 import Section from '../Section';
 import { buildFilters, buildListItems, countRecords } from './listItems';
 import RefundCard from './RefundCard';
@@ -43,12 +43,10 @@ export default function SignupList({ list, now, onEdit }) {
   const hasRecords = countRecords(list) > 0;
 
   return (
-    <FlashList
+    <ResultList
       data={buildListItems(list.activity, filter, query)}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingBottom: bottomInset + SPACING.lg }}
       ListHeaderComponent={
         hasRecords && (
