@@ -14,12 +14,12 @@ import RecentSignupLists from './signups/RecentSignupLists';
 
 /** Runs the background work of the current session. Renders nothing. */
 export default function SessionEffects() {
-  const { kind, id, hostelId } = useSession();
+  const { hasOpenSession, id, hostelId } = useSession();
   useNetworkMonitor();
   useEffect(() => {
     tagCrashReports(hostelId);
   }, [hostelId]);
-  if (kind === 'signedOut' || kind === 'endedGuest') return null;
+  if (!hasOpenSession) return null;
   return <OpenSessionEffects key={`${id}:${hostelId}`} />;
 }
 
@@ -35,10 +35,10 @@ function OpenSessionEffects() {
   placeApi.endpoints.getPlaces.useQuerySubscription(undefined, { skip: !isMember });
 
   // Renews a staff token's expiry on each start, and its claims when the role or the hostel changes.
-  const staffPosition = role !== 'guest' && me ? `${me.role}:${me.hostelId}` : null;
+  const staffClaimsKey = role !== 'guest' && me ? `${me.role}:${me.hostelId}` : null;
   useEffect(() => {
-    if (staffPosition) refreshToken(store);
-  }, [store, staffPosition]);
+    if (staffClaimsKey) refreshToken(store);
+  }, [store, staffClaimsKey]);
   return <RecentSignupLists />;
 }
 

@@ -56,7 +56,7 @@ export default function HomeTabs() {
         tabBarStyle: [styles.bar, { height: TAB_BAR_HEIGHT + insets.bottom }],
         tabBarBackground: () => (
           <BlurView tint={scheme} intensity={60} style={StyleSheet.absoluteFill}>
-            <View style={styles.frosting} />
+            <View style={styles.blurOverlay} />
           </BlurView>
         ),
       }}
@@ -85,6 +85,6 @@ export default function HomeTabs() {
 
 const useStyles = createThemedStyles((colors) => ({
   bar: { position: 'absolute', paddingTop: 4, borderTopWidth: 0, elevation: 0, boxShadow: SHADOWS.bar },
-  frosting: { flex: 1, backgroundColor: colors.frosted },
+  blurOverlay: { flex: 1, backgroundColor: colors.frosted },
   badge: { backgroundColor: colors.danger, color: colors.card, fontFamily: FONT_FAMILIES.bold, fontSize: 11 },
 }));

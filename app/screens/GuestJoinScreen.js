@@ -7,10 +7,9 @@ import { useSession } from '../hooks/useSession';
 import { clearJoinKey } from '../services/joinLink';
 
 export default function GuestJoinScreen({ navigation }) {
-  const { kind } = useSession();
+  const { kind, hasOpenSession } = useSession();
   const [initialKind] = useState(kind);
   const joinKey = useJoinKey();
-  const hasOpenSession = kind !== 'signedOut' && kind !== 'endedGuest';
   const shouldClose = hasOpenSession && !joinKey;
 
   useEffect(() => navigation.addListener('beforeRemove', clearJoinKey), [navigation]);

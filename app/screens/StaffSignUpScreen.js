@@ -1,10 +1,10 @@
 import { staffSignUpSchema } from '@bunkside/rules/staffAccounts.js';
 import AuthScreen from '../components/AuthScreen';
 import Button from '../components/Button';
+import { getNextKeyProps } from '../components/form/returnKeyProps';
 import TextField from '../components/form/TextField';
 import InviteCodeField from '../components/staff/InviteCodeField';
 import NewPasswordField from '../components/staff/NewPasswordField';
-import { getNextKeyProps } from '../components/staff/returnKeyProps';
 import { useAppForm } from '../hooks/useAppForm';
 import { useFragmentParameter } from '../hooks/useFragmentParameter';
 import { useLeaveGuard } from '../hooks/useLeaveGuard';

@@ -3,7 +3,7 @@ import { ZOOM } from '../constants/map';
 
 // Mapbox recommends at most 100 marker views. Up to that count, clusters only keep touch targets apart.
 const MAX_SPARSE_PIN_COUNT = 100;
-const CLUSTER_RADIUS_PIXELS = { sparse: 48, crowded: 68 };
+const CLUSTER_RADIUS_PIXELS = { sparse: 48, dense: 68 };
 // Markers are also created this fraction beyond each edge, so that a short pan reveals them.
 const VIEWPORT_MARGIN = 0.15;
 
@@ -19,7 +19,7 @@ function expandBounds([west, south, east, north]) {
  * which the cluster splits, or null when it never does.
  */
 export function createClusterFinder(pins) {
-  const radius = CLUSTER_RADIUS_PIXELS[pins.length > MAX_SPARSE_PIN_COUNT ? 'crowded' : 'sparse'];
+  const radius = CLUSTER_RADIUS_PIXELS[pins.length > MAX_SPARSE_PIN_COUNT ? 'dense' : 'sparse'];
   const index = new Supercluster({ radius, maxZoom: ZOOM.max }).load(
     pins.map((pin) => ({
       type: 'Feature',

@@ -48,6 +48,7 @@ export const selectSession = createSelector([(state) => state.session], ({ token
     id: claims.sub,
     role: claims.role,
     hostelId: claims.hostelId,
+    hasOpenSession: kind !== 'signedOut' && kind !== 'endedGuest',
     isMember: isStaff || kind === 'guest',
     isStaff,
     isOwner: kind === 'owner',
@@ -56,6 +57,6 @@ export const selectSession = createSelector([(state) => state.session], ({ token
 
 /** Identifies whose data the cache may hold. The cache is cleared whenever this value changes. */
 export function selectCacheOwner(state) {
-  const { kind, id, hostelId } = selectSession(state);
-  return kind === 'signedOut' || kind === 'endedGuest' ? null : `${id}:${hostelId}`;
+  const { hasOpenSession, id, hostelId } = selectSession(state);
+  return hasOpenSession ? `${id}:${hostelId}` : null;
 }

@@ -3,10 +3,10 @@ import { useAppForm } from '../../hooks/useAppForm';
 import { useSessionMutation } from '../../hooks/useSessionMutation';
 import { accountApi } from '../../services/api/accountApi';
 import { showToast } from '../../services/toast';
+import { getNextKeyProps, getSubmitKeyProps } from '../form/returnKeyProps';
 import Notice from '../Notice';
 import CurrentPasswordField from '../staff/CurrentPasswordField';
 import NewPasswordField from '../staff/NewPasswordField';
-import { getNextKeyProps, getSubmitKeyProps } from '../staff/returnKeyProps';
 import FormSheet from './FormSheet';
 
 export default function ChangePasswordSheet({ onClose }) {

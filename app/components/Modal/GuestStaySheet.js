@@ -10,7 +10,7 @@ import { showToast } from '../../services/toast';
 import DepartureField from '../access/DepartureField';
 import AppText from '../AppText';
 import Avatar from '../Avatar';
-import Button from '../Button';
+import ButtonRow from '../ButtonRow';
 import Row from '../Row';
 import FormSheet from './FormSheet';
 
@@ -60,24 +60,17 @@ export default function GuestStaySheet({ guest, now, onClose }) {
           >{`Joined: ${formatDayAndTime(guest.joinedAt, now)}`}</AppText>
         </View>
       </Row>
-      <Row wrap>
-        <Button
-          label="Check out"
-          icon="exit-run"
-          variant="secondary"
-          compact
-          style={styles.action}
-          onPress={confirmCheckout}
-        />
-        <Button
-          label="Remove"
-          icon="account-cancel-outline"
-          variant="danger"
-          compact
-          style={styles.action}
-          onPress={() => removeGuest(guest)}
-        />
-      </Row>
+      <ButtonRow
+        buttons={[
+          { label: 'Check out', icon: 'exit-run', onPress: confirmCheckout },
+          {
+            label: 'Remove',
+            icon: 'account-cancel-outline',
+            variant: 'danger',
+            onPress: () => removeGuest(guest),
+          },
+        ]}
+      />
       <DepartureField form={form} clearable />
     </FormSheet>
   );
@@ -92,4 +85,4 @@ function confirmPastDate(displayName) {
   });
 }
 
-const styles = StyleSheet.create({ details: { flex: 1 }, action: { flexGrow: 1 } });
+const styles = StyleSheet.create({ details: { flex: 1 } });

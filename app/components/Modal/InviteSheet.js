@@ -11,7 +11,7 @@ import { shareText } from '../../services/shareText';
 import { showToast } from '../../services/toast';
 import AppText from '../AppText';
 import Button from '../Button';
-import Row from '../Row';
+import ButtonRow from '../ButtonRow';
 import Sheet from './Sheet';
 
 export default function InviteSheet({ invite, hostel, now, onClose }) {
@@ -35,23 +35,12 @@ export default function InviteSheet({ invite, hostel, now, onClose }) {
   const footer = (
     <>
       <Button label="Share invite" icon="share-variant-outline" onPress={() => shareText(invitation)} />
-      <Row>
-        <Button
-          label="Copy code"
-          variant="secondary"
-          compact
-          style={styles.secondaryButton}
-          onPress={() => copyText(invite.code, 'Invite code copied')}
-        />
-        <Button
-          label="Revoke"
-          variant="danger"
-          compact
-          busy={isRevoking}
-          style={styles.secondaryButton}
-          onPress={confirmRevocation}
-        />
-      </Row>
+      <ButtonRow
+        buttons={[
+          { label: 'Copy code', onPress: () => copyText(invite.code, 'Invite code copied') },
+          { label: 'Revoke', variant: 'danger', busy: isRevoking, onPress: confirmRevocation },
+        ]}
+      />
     </>
   );
   return (
@@ -83,5 +72,4 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.primaryTint,
   },
   code: { letterSpacing: 3 },
-  secondaryButton: { flex: 1 },
 }));

@@ -4,9 +4,9 @@ import { useAppForm } from '../../hooks/useAppForm';
 import { accountApi } from '../../services/api/accountApi';
 import AppText from '../AppText';
 import Button from '../Button';
+import { getSubmitKeyProps } from '../form/returnKeyProps';
 import TextField from '../form/TextField';
 import Notice from '../Notice';
-import { getSubmitKeyProps } from '../staff/returnKeyProps';
 import Sheet from './Sheet';
 
 export default function ResetRequestSheet({ initialEmail = '', onClose }) {

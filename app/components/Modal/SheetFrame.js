@@ -44,7 +44,7 @@ export default function SheetFrame({
             scrollable ? { maxHeight } : { height: maxHeight },
           ]}
         >
-          <Gradient style={styles.head}>
+          <Gradient style={styles.header}>
             <AppText
               role="heading"
               aria-level={2}
@@ -86,7 +86,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: colors.card,
   },
-  head: {
+  header: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,

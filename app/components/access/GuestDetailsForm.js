@@ -7,6 +7,7 @@ import { useLinks } from '../../hooks/useLinks';
 import { SERVER_URL } from '../../services/config';
 import AppText from '../AppText';
 import Button from '../Button';
+import { getSubmitKeyProps } from '../form/returnKeyProps';
 import TextField from '../form/TextField';
 import Touchable from '../Touchable';
 import DepartureField from './DepartureField';
@@ -21,7 +22,7 @@ export default function GuestDetailsForm({ form, submitLabel = 'Join', disabled 
   const { openInAppBrowser } = useLinks();
   // The hostel's time zone is not public. The server checks the date again in that zone.
   const today = getDeviceDate(useDeviceTime());
-  const submitProps = { enterKeyHint: 'go', onSubmitEditing: disabled ? undefined : form.submit };
+  const submitProps = disabled ? {} : getSubmitKeyProps(form);
 
   return (
     <>

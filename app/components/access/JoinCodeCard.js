@@ -8,8 +8,8 @@ import { printPoster } from '../../services/poster';
 import { shareText } from '../../services/shareText';
 import AppText from '../AppText';
 import Button from '../Button';
+import ButtonRow from '../ButtonRow';
 import Card from '../Card';
-import Row from '../Row';
 
 const QR_CODE_SIZE = 168;
 
@@ -32,25 +32,12 @@ export default function JoinCodeCard({ hostelName, joinUrl }) {
         <QRCode value={joinUrl} size={QR_CODE_SIZE} />
       </View>
       <Button label="Print poster" icon="printer-outline" busy={isPrinting} onPress={startPrinting} />
-      <Row wrap>
-        <Button
-          label="Share"
-          aria-label="Share link"
-          icon="share-variant-outline"
-          variant="secondary"
-          compact
-          style={styles.action}
-          onPress={shareLink}
-        />
-        <Button
-          label="Copy link"
-          icon="content-copy"
-          variant="secondary"
-          compact
-          style={styles.action}
-          onPress={() => copyText(joinUrl, 'Link copied')}
-        />
-      </Row>
+      <ButtonRow
+        buttons={[
+          { label: 'Share', 'aria-label': 'Share link', icon: 'share-variant-outline', onPress: shareLink },
+          { label: 'Copy link', icon: 'content-copy', onPress: () => copyText(joinUrl, 'Link copied') },
+        ]}
+      />
     </Card>
   );
 }
@@ -64,5 +51,4 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.xl,
     backgroundColor: colors.white,
   },
-  action: { flexGrow: 1 },
 }));

@@ -1,6 +1,7 @@
 import { useJoinForm } from '../../hooks/useJoinForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import AuthScreen from '../AuthScreen';
+import { getNextKeyProps } from '../form/returnKeyProps';
 import TextField from '../form/TextField';
 import GuestDetailsForm from './GuestDetailsForm';
 import HostelField from './HostelField';
@@ -21,9 +22,7 @@ export default function PasswordJoin() {
         type="password"
         autoComplete="off"
         readOnly={isLocked}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('displayName')}
+        {...getNextKeyProps(form, 'displayName')}
       />
       {isLocked && <LockoutNotice endMs={lockoutEndMs} onEnd={endLockout} />}
       <GuestDetailsForm form={form} disabled={isLocked} />

@@ -18,8 +18,15 @@ const DRAWINGS_BY_TITLE_PATTERN = [
   [/\b(tour|walk|museum|market|town|city|art\b|gallery)/, town],
 ];
 
+/** The earliest keyword in `title` decides, so "Sunset hike with beers" gets the sunset. */
 export function pickCoverDrawing(title) {
   const foldedTitle = foldText(title);
-  const [, drawing] = DRAWINGS_BY_TITLE_PATTERN.find(([pattern]) => pattern.test(foldedTitle)) ?? [];
-  return drawing ?? pickById(foldedTitle, [town, lounge]);
+  const matches = DRAWINGS_BY_TITLE_PATTERN.map(([pattern, drawing]) => ({
+    index: foldedTitle.search(pattern),
+    drawing,
+  }));
+  const [earliestMatch] = matches
+    .filter(({ index }) => index !== -1)
+    .sort((first, second) => first.index - second.index);
+  return earliestMatch?.drawing ?? pickById(foldedTitle, [town, lounge]);
 }

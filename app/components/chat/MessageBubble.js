@@ -19,7 +19,7 @@ function getStatusText({ sentAt, error }) {
 /** `message` is a stored message, or an outbox entry, which has no `id` and no menu. */
 export default function MessageBubble({ message, isOwn, handlers }) {
   const styles = useStyles();
-  const isGreen = isOwn && !message.broadcast && !message.error;
+  const hasPrimaryBackground = isOwn && !message.broadcast && !message.error;
   const openMenu = message.id ? () => handlers.openMenu(message.id) : undefined;
   const bubbleStyle = [
     styles.bubble,
@@ -60,8 +60,8 @@ export default function MessageBubble({ message, isOwn, handlers }) {
         />
       )}
       <View style={styles.content}>
-        <MessageText body={message.body} color={isGreen ? 'onHeader' : 'text'} />
-        <AppText variant="tiny" color={isGreen ? 'onHeader' : 'muted'} style={styles.status}>
+        <MessageText body={message.body} color={hasPrimaryBackground ? 'onHeader' : 'text'} />
+        <AppText variant="tiny" color={hasPrimaryBackground ? 'onHeader' : 'muted'} style={styles.status}>
           {getStatusText(message)}
         </AppText>
       </View>

@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useLinks } from '../../hooks/useLinks';
 import AppText from '../AppText';
-import Button from '../Button';
+import ButtonRow from '../ButtonRow';
 import Card from '../Card';
 import IconDisc from '../IconDisc';
 import Row from '../Row';
@@ -30,24 +30,16 @@ export default function ReservationSummaryCard({ hostel: { reservationUrl, offer
         </View>
       </Row>
       <OfferBanner offerText={offerText} promoCode={promoCode} />
-      <Row>
-        <Button
-          label="Test link"
-          icon="open-in-new"
-          variant="secondary"
-          compact
-          style={styles.fill}
-          onPress={() => openInAppBrowser(buildSampleUrl(reservationUrl, today))}
-        />
-        <Button
-          label="Edit link"
-          icon="pencil-outline"
-          variant="secondary"
-          compact
-          style={styles.fill}
-          onPress={() => navigation.navigate('HostelLinks')}
-        />
-      </Row>
+      <ButtonRow
+        buttons={[
+          {
+            label: 'Test link',
+            icon: 'open-in-new',
+            onPress: () => openInAppBrowser(buildSampleUrl(reservationUrl, today)),
+          },
+          { label: 'Edit link', icon: 'pencil-outline', onPress: () => navigation.navigate('HostelLinks') },
+        ]}
+      />
     </Card>
   );
 }

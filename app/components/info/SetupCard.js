@@ -52,7 +52,7 @@ export default function SetupCard({ hostel }) {
 
   return (
     <Card padded={false} style={styles.card}>
-      <Row style={styles.head}>
+      <Row style={styles.header}>
         <View style={styles.titles}>
           <AppText role="heading" aria-level={2} variant="cardTitle">
             Get ready for guests
@@ -87,7 +87,7 @@ export default function SetupCard({ hostel }) {
 
 const useStyles = createThemedStyles((colors) => ({
   card: { paddingBottom: SPACING.xs },
-  head: { paddingTop: SPACING.lg, paddingLeft: SPACING.lg, paddingRight: SPACING.xs },
+  header: { paddingTop: SPACING.lg, paddingLeft: SPACING.lg, paddingRight: SPACING.xs },
   titles: { flex: 1 },
   track: { marginHorizontal: SPACING.lg, marginTop: SPACING.md, marginBottom: SPACING.sm },
   segment: { flex: 1, height: 6, borderRadius: RADIUS.full, backgroundColor: colors.divider },

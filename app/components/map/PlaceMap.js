@@ -57,7 +57,7 @@ export default function PlaceMap({ mapPins, availability, onLongPress, children 
     <>
       <View style={[styles.overlay, { paddingBottom }]}>
         {children}
-        <View style={styles.foot}>
+        <View style={styles.footer}>
           {selectedPin ? (
             <PinCard
               pin={selectedPin}
@@ -94,7 +94,7 @@ const styles = StyleSheet.create({
   canvas: { position: 'absolute', top: -RADIUS.panel, right: 0, bottom: 0, left: 0 },
   overlay: { flex: 1, zIndex: 1, pointerEvents: 'box-none' },
   // The top margin leaves room for the selected pin above a tall card.
-  foot: {
+  footer: {
     flex: 1,
     justifyContent: 'flex-end',
     marginTop: 60,

@@ -1,5 +1,5 @@
+import { getSubmitKeyProps } from '../form/returnKeyProps';
 import TextField from '../form/TextField';
-import { getSubmitKeyProps } from './returnKeyProps';
 
 export default function InviteCodeField({ form, hint }) {
   return (
