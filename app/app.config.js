@@ -1,6 +1,12 @@
 const { version } = require('./package.json');
 
 const APP_IDENTIFIER = 'app.bunkside';
+const { SENTRY_ORG, SENTRY_PROJECT, SENTRY_URL } = process.env;
+
+// The plugin uploads source maps and debug symbols, so a release build with it needs a Sentry project.
+const SENTRY_PLUGINS = SENTRY_PROJECT
+  ? [['@sentry/react-native/expo', { organization: SENTRY_ORG, project: SENTRY_PROJECT, url: SENTRY_URL }]]
+  : [];
 
 module.exports = {
   name: 'Bunkside',
@@ -23,6 +29,7 @@ module.exports = {
   },
   web: { output: 'single', favicon: './assets/logo.png', themeColor: '#22812C' },
   plugins: [
+    ...SENTRY_PLUGINS,
     '@rnmapbox/maps',
     ['expo-secure-store', { faceIDPermission: false }],
     [
