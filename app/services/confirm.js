@@ -23,9 +23,13 @@ export function registerConfirmHost(hostId) {
   return () => updateState({ hostIds: state.hostIds.filter((id) => id !== hostId) });
 }
 
+export function dismissConfirmation() {
+  state.request?.settle(null);
+}
+
 /** Shows one button per `{ label, value, variant }` choice. Resolves with the value, or null on dismissal. */
 export function askChoice({ title, message, choices, cancelLabel = 'Cancel' }) {
-  state.request?.settle(null);
+  dismissConfirmation();
   return new Promise((resolve) => {
     function settle(value) {
       updateState({ request: null });

@@ -1,6 +1,6 @@
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { getExportDirectory } from './sessionFiles';
+import { getExportDirectory } from './exportDirectory';
 
 /**
  * Writes the text `content` to a file and opens the system share sheet for it. The file stays until the

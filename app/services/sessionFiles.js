@@ -1,9 +1,5 @@
-import { Directory, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
-
-export function getExportDirectory() {
-  return new Directory(Paths.cache, 'exports');
-}
+import { getExportDirectory } from './exportDirectory';
 
 /** Deletes the exported files and downloaded photos that a session leaves on the device. */
 export async function deleteSessionFiles() {

@@ -1,6 +1,7 @@
 import { createListenerMiddleware } from '@reduxjs/toolkit';
 import { baseApi } from '../services/api/baseApi';
 import { meApi } from '../services/api/meApi';
+import { dismissConfirmation } from '../services/confirm';
 import { deleteSessionFiles } from '../services/sessionFiles';
 import { showToast } from '../services/toast';
 import { deleteStoredCache } from './cachePersistence';
@@ -20,6 +21,7 @@ export function createListeners() {
 
   listenForChange((state) => state.session, storeSession);
   listenForChange(selectCacheOwner, (owner, dispatch) => {
+    dismissConfirmation();
     dispatch(baseApi.util.resetApiState());
     return Promise.all([deleteStoredCache(), deleteSessionFiles()]);
   });
