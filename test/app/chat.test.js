@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 import * as WebBrowser from 'expo-web-browser';
-import { AppState } from 'react-native';
+import { AccessibilityInfo, AppState } from 'react-native';
 import MessageBubble from '../../app/components/chat/MessageBubble';
 import {
   createMessage,
@@ -224,6 +224,29 @@ describe('messages', () => {
     await renderChat({ messages: [expiredPin] });
     expect(screen.getByText('Broadcast')).toBeOnTheScreen();
     expect(screen.queryByText('Pinned broadcast')).toBeNull();
+  });
+});
+
+describe('screen readers', () => {
+  const { announceForAccessibilityWithOptions } = AccessibilityInfo;
+
+  test('a new message is announced with its author', async () => {
+    await renderChat();
+    await fakeChatServer.emitFrames(createNewMessageEvent(2));
+    expect(announceForAccessibilityWithOptions).toHaveBeenCalledWith('Ben: Message 2', { queue: true });
+  });
+
+  test('an own message is not announced', async () => {
+    await renderChat();
+    await fakeChatServer.emitFrames(createNewMessageEvent(2, { authorId: GUEST.id }));
+    expect(announceForAccessibilityWithOptions).not.toHaveBeenCalled();
+  });
+
+  test('nothing is announced on another tab', async () => {
+    await renderChat();
+    await act(async () => fireEvent.press(screen.getByLabelText('Info')));
+    await fakeChatServer.emitFrames(createNewMessageEvent(2));
+    expect(announceForAccessibilityWithOptions).not.toHaveBeenCalled();
   });
 });
 

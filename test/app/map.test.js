@@ -1,7 +1,7 @@
 import Mapbox from '@rnmapbox/maps';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Location from 'expo-location';
-import { Linking, Platform } from 'react-native';
+import { DeviceEventEmitter, Linking, Platform } from 'react-native';
 import Toast from 'react-native-simple-toast';
 import { chooseMarkerAnchor } from '../../app/services/mapGeometry';
 import { createClusterFinder } from '../../app/services/pinClusters';
@@ -103,6 +103,15 @@ test('Directions on a pin’s card opens the device’s maps app', async () => {
     }),
   );
 });
+
+if (Platform.OS === 'android') {
+  test('the back button closes a pin’s card and stays on the map', async () => {
+    await renderMap(GUEST, {}, `map?pinId=${MUSEUM.id}`);
+    await screen.findByRole('button', { name: 'Directions' });
+    await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+    expect(await screen.findByRole('button', { name: 'Locate me' })).toBeOnTheScreen();
+  });
+}
 
 test('a filter whose places are out of view zooms out', async () => {
   const distantBar = { ...MUSEUM, id: 'bar-id', category: 'bar', lat: 38.75 };

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import Toast from 'react-native-simple-toast';
+import { fakeChatServer } from '../support/app/fakeChatSocket';
 import { GUEST, STAFF } from '../support/app/meFixtures';
 import { fillField, pressButton, renderApp } from '../support/app/renderApp';
 
@@ -112,6 +113,15 @@ describe('the Sign-ups screen', () => {
       mimeType: 'text/csv',
     });
     expect(await readSharedFile()).toContain('Name\r\nBen\r\n');
+  });
+
+  test('deletes the exported CSV when the session ends', async () => {
+    await renderList({ 'GET /signups/export': 'Name\r\nBen\r\n' });
+    await pressButton('More options');
+    await pressButton(/Export as CSV/);
+    await fakeChatServer.emitFrames({ type: 'error', code: 'session_ended' });
+    await screen.findByText('Staff sign-in');
+    expect(new File(shareAsync.mock.lastCall[0]).exists).toBe(false);
   });
 });
 

@@ -1,4 +1,5 @@
 import { configure } from '@testing-library/react-native';
+import { dismissConfirmation } from '../../../app/services/confirm';
 import './fakeChatSocket';
 import './fakeMapbox';
 
@@ -51,4 +52,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
 }));
 
+// Node's FormData would convert a `{ uri }` part to a string.
+globalThis.FormData = require('react-native/Libraries/Network/FormData').default;
+
+beforeEach(dismissConfirmation);
 afterEach(() => jest.clearAllMocks());
