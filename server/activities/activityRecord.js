@@ -7,7 +7,8 @@ import { queryRows } from '../database/queries.js';
  * Times are read as numbers and `photos` as JSON, because pg parses timestamps and arrays slowly.
  */
 export const SELECT_ACTIVITIES = `
-  SELECT activities.id, series_id, title, description, to_json(photos) AS photos,
+  SELECT activities.id, activities.id::text || activities.xmin AS row_version,
+         series_id, title, description, to_json(photos) AS photos,
          date_part('epoch', start_at) * 1000 AS start_ms,
          date_part('epoch', end_at) * 1000 AS end_ms,
          date_part('epoch', activities.created_at) * 1000 AS created_ms,
@@ -21,7 +22,7 @@ export const SELECT_ACTIVITIES = `
     LEFT JOIN waitlist_entries own_entry ON own_entry.activity_id = activities.id AND own_entry.membership_id = $2
    WHERE activities.hostel_id = $1`;
 
-function buildActivityRecord(row, { hostelId, timezone }) {
+export function buildActivityRecord(row, { hostelId, timezone }) {
   return {
     id: row.id,
     hostelId,

@@ -4,22 +4,11 @@ import { queryActivities, SELECT_ACTIVITIES } from './activityRecord.js';
 const EARLIEST_FIRST = 'ORDER BY start_at, activities.id';
 const LATEST_FIRST = 'ORDER BY start_at DESC, activities.id DESC';
 
-// Sorting by start_ms keeps the planner on the end_at index. The start_at index would scan all past rows.
-const SELECT_BOARD = {
-  name: 'select_board',
-  text: `${SELECT_ACTIVITIES} AND status = 'published' AND end_at > $3 ORDER BY start_ms, activities.id`,
-};
-
 const CLAUSES_BY_STATUS = {
   draft: `status = 'draft' ${EARLIEST_FIRST}`,
   past: `status = 'published' AND start_at < $3 AND end_at <= $3 ${LATEST_FIRST}`,
   cancelled: `status = 'cancelled' ${LATEST_FIRST}`,
 };
-
-/** Returns the published activities that have not ended, by start time. */
-export function listBoard(database, session, now) {
-  return queryActivities(database, session, { statement: SELECT_BOARD, now });
-}
 
 /** Returns one page of draft, past or cancelled activities. `page` starts at 1. */
 export function listActivitiesByStatus(database, session, { status, page, now }) {

@@ -9,19 +9,22 @@ import { parseChanges, parseInput } from '../http/input.js';
 import { deleteUnusedPhotos } from '../photos/cleanup.js';
 import { allowAccess, assertAccess } from '../sessions/accessRules.js';
 import { hasPayments } from '../signups/activityLifecycle.js';
+import { serializeBoard } from './board.js';
 import { createActivity } from './createActivity.js';
 import { deleteOccurrences } from './deleteActivity.js';
 import { findActivity } from './findActivity.js';
-import { listActivitiesByStatus, listBoard } from './listActivities.js';
+import { listActivitiesByStatus } from './listActivities.js';
 import { lockOccurrences } from './lockOccurrences.js';
 import { updateActivity } from './updateActivity.js';
 
 export function registerActivityRoutes(server, context) {
   const { pool, clock } = context;
 
-  server.get('/activities', allowAccess('member'), async ({ session, query }) => {
+  server.get('/activities', allowAccess('member'), async ({ session, query }, reply) => {
     const now = clock.now();
-    if (query.status === undefined) return listBoard(pool, session, now);
+    if (query.status === undefined) {
+      return reply.type('application/json').send(await serializeBoard(pool, session, now));
+    }
     assertAccess(session, 'staff');
     const { status, page } = parseInput(listQuerySchema, query);
     return listActivitiesByStatus(pool, session, { status, page: page ?? 1, now });

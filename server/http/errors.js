@@ -1,7 +1,11 @@
 /** An expected failure. `message` is shown to the user; `details` are merged into the response body. */
 export class HttpError extends Error {
   constructor(status, code, message, details = {}) {
+    // Capturing a stack is a large part of the cost of a refusal, and nothing reads it.
+    const { stackTraceLimit } = Error;
+    Error.stackTraceLimit = 0;
     super(message);
+    Error.stackTraceLimit = stackTraceLimit;
     this.status = status;
     this.code = code;
     this.details = details;

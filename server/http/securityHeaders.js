@@ -1,9 +1,10 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
+import helmet from 'helmet';
 
 export async function registerSecurityHeaders(server, { settings }) {
   const socketOrigin = settings.publicUrl.replace(/^http/, 'ws');
-  await server.register(helmet, {
+  // Built once: @fastify/helmet would parse these options again for every request.
+  const setSecurityHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -36,9 +37,9 @@ export async function registerSecurityHeaders(server, { settings }) {
     exposedHeaders: ['X-Bunkside'],
     maxAge: 3600,
   });
-  // Lets the app tell our answers from those of a Wi-Fi login page or a failing proxy.
   server.addHook('onRequest', (request, reply, done) => {
+    // Lets the app tell our answers from those of a Wi-Fi login page or a failing proxy.
     reply.header('X-Bunkside', '1');
-    done();
+    setSecurityHeaders(request.raw, reply.raw, done);
   });
 }

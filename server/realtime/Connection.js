@@ -1,13 +1,16 @@
-import { WebSocket } from 'ws';
+import { Sender, WebSocket } from 'ws';
 
 // Above the size of the largest replay: 1,000 messages of 1,000 four-byte characters.
 const MAX_BUFFERED_BYTES = 6_000_000;
 const FLOOD_LIMIT = { frameCount: 200, windowMs: 10_000 };
 const POLICY_VIOLATION_CLOSE_CODE = 1008;
-const TEXT_FRAME_OPTIONS = { binary: false };
+const TEXT_FRAME_OPTIONS = { fin: true, opcode: 1 };
 
-export function encodeFrame(frame) {
-  return Buffer.from(JSON.stringify(frame));
+/** Returns the WebSocket wire bytes of `frames`, which any number of connections can then share. */
+export function encodeFrames(frames) {
+  return Buffer.concat(
+    frames.flatMap((frame) => Sender.frame(Buffer.from(JSON.stringify(frame)), TEXT_FRAME_OPTIONS)),
+  );
 }
 
 /** A client's socket. Its state is kept in fields, not closures, to keep idle sockets small. */
@@ -34,19 +37,18 @@ export class Connection extends WebSocket {
     return this.#frameCount <= FLOOD_LIMIT.frameCount;
   }
 
-  /** Writes the encoded `frames` with one system call. A client that has stopped reading is dropped. */
-  sendEncodedFrames(frames) {
-    if (this.bufferedAmount > MAX_BUFFERED_BYTES) {
-      this.terminate();
-      return;
-    }
-    this.tcpSocket.cork();
-    for (const frame of frames) this.send(frame, TEXT_FRAME_OPTIONS);
-    this.tcpSocket.uncork();
+  /**
+   * Writes the result of encodeFrames with one system call. A client that has stopped reading is dropped.
+   * Without compression ws queues nothing, so this cannot overtake its pings or its close frame.
+   */
+  sendEncodedFrames(bytes) {
+    if (this.readyState !== WebSocket.OPEN || bytes.length === 0) return;
+    if (this.bufferedAmount > MAX_BUFFERED_BYTES) this.terminate();
+    else this.tcpSocket.write(bytes);
   }
 
   sendFrame(frame) {
-    this.sendEncodedFrames([encodeFrame(frame)]);
+    this.sendEncodedFrames(encodeFrames([frame]));
   }
 
   sendError({ code, message }, clientId) {

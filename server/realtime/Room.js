@@ -3,7 +3,7 @@ import { loadRoomPolicy } from '../chat/roomPolicy.js';
 import { queryRow } from '../database/queries.js';
 import { findAccessError } from '../sessions/accessRules.js';
 import { loadSessions } from '../sessions/loadSessions.js';
-import { encodeFrame } from './Connection.js';
+import { encodeFrames } from './Connection.js';
 
 const MAX_EVENTS_PER_READ = 1000;
 const SELECT_COUNTERS = {
@@ -131,10 +131,7 @@ export class Room {
 
   #encodeEvents(events, viewerId) {
     const viewer = this.policy.getViewer(viewerId);
-    return events
-      .map((event) => buildEventFrame(event, viewer))
-      .filter(Boolean)
-      .map(encodeFrame);
+    return encodeFrames(events.map((event) => buildEventFrame(event, viewer)).filter(Boolean));
   }
 
   async #replayEvents(connection, afterSeq) {

@@ -1,5 +1,5 @@
 import { MEMBER_TOPICS } from '@bunkside/rules/topics.js';
-import { encodeFrame } from './Connection.js';
+import { encodeFrames } from './Connection.js';
 
 // A burst of changes, such as a rush of sign-ups, causes one refetch per client.
 const COALESCE_DELAY_MS = 100;
@@ -14,7 +14,7 @@ function sendChanges(room, recipientsByTopic) {
   const changes = [...recipientsByTopic].map(([topic, recipientIds]) => ({
     topic,
     recipientIds,
-    frame: encodeFrame({ type: 'changed', topic }),
+    bytes: encodeFrames([{ type: 'changed', topic }]),
   }));
   for (const connection of room.connections) {
     const { session } = connection;
@@ -23,7 +23,7 @@ function sendChanges(room, recipientsByTopic) {
       ({ topic, recipientIds }) =>
         mayReceiveTopic(session, topic) && (recipientIds.has(null) || recipientIds.has(session.id)),
     );
-    connection.sendEncodedFrames(ownChanges.map(({ frame }) => frame));
+    connection.sendEncodedFrames(Buffer.concat(ownChanges.map(({ bytes }) => bytes)));
   }
 }
 

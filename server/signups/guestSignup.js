@@ -1,4 +1,5 @@
 import { MAX_SIGNUPS_PER_ACTIVITY } from '@bunkside/rules/limits.js';
+import { createKeyedQueue } from '../access/keyedQueue.js';
 import { isUniqueViolation } from '../database/errors.js';
 import { queryRow, runTransaction } from '../database/queries.js';
 import { requireRecord } from '../http/errors.js';
@@ -42,12 +43,31 @@ const INSERT_GUEST_SIGNUP = {
     ), dequeued AS (
       DELETE FROM waitlist_entries WHERE activity_id = $1 AND membership_id = $3 AND EXISTS (SELECT FROM seat)
     )
-    SELECT * FROM precheck LEFT JOIN seat ON true LEFT JOIN signup ON true`,
+    SELECT *, CASE WHEN conflict_code = 'activity_full'
+                THEN (SELECT json_agg(membership_id) FROM signups WHERE activity_id = $1) END AS seated_ids
+      FROM precheck LEFT JOIN seat ON true LEFT JOIN signup ON true`,
 };
 
-export async function signUpGuest({ pool, clock }, session, activityId) {
-  const values = [activityId, session.hostelId, session.id, clock.now()];
-  const row = await queryRow(pool, INSERT_GUEST_SIGNUP, values).catch((error) => {
+// Requests for one activity wait here, not on its row lock, so a rush occupies one pooled connection.
+const enqueueAttempt = createKeyedQueue();
+
+/** A request shares the refusal of an attempt that started after it arrived and found the activity full. */
+async function attemptSignup({ pool, clock }, session, activityId) {
+  const arrivalTime = performance.now();
+  const { row } = await enqueueAttempt(`${session.hostelId}:${activityId}`, async (previousAttempt) => {
+    const seatedIds = previousAttempt?.row?.seated_ids;
+    if (seatedIds && previousAttempt.startTime > arrivalTime && !seatedIds.includes(session.id)) {
+      return previousAttempt;
+    }
+    const startTime = performance.now();
+    const values = [activityId, session.hostelId, session.id, clock.now()];
+    return { startTime, row: await queryRow(pool, INSERT_GUEST_SIGNUP, values) };
+  });
+  return row;
+}
+
+export async function signUpGuest(context, session, activityId) {
+  const row = await attemptSignup(context, session, activityId).catch((error) => {
     const isDuplicate = isUniqueViolation(error, 'signups_one_per_membership');
     throw isDuplicate ? createConflictError('already_signed_up') : error;
   });
