@@ -1,8 +1,8 @@
 import { FORMER_GUEST_NAME } from '@bunkside/rules/displayName.js';
 import { formatTimestamp } from '@bunkside/rules/zonedTime.js';
+import { acquireAdvisoryLock } from '../database/advisoryLock.js';
 import { queryRow, queryRows } from '../database/queries.js';
 import { requireRecord } from '../http/errors.js';
-import { acquireAdvisoryLock } from '../sql/advisoryLock.js';
 
 /** Returns the `{ hostelId, deviceHash }` of the membership `guestId`, or undefined. */
 export function findGuestDevice(database, { hostelId, guestId }) {

@@ -8,12 +8,12 @@ import {
 } from '@bunkside/rules/lockout.js';
 import { formatCount } from '@bunkside/rules/text.js';
 import { MINUTE_MS } from '@bunkside/rules/time.js';
+import { acquireAdvisoryLock } from '../database/advisoryLock.js';
+import { createKeyedQueue } from '../database/keyedQueue.js';
 import { queryRow, runTransaction } from '../database/queries.js';
 import { createRateLimitError, HttpError, requireRecord } from '../http/errors.js';
 import { verifyPassword } from '../sessions/secrets.js';
-import { acquireAdvisoryLock } from '../sql/advisoryLock.js';
 import { hashIpAddress } from './clientHashes.js';
-import { createKeyedQueue } from './keyedQueue.js';
 
 const INCORRECT_PASSWORD_MESSAGE = 'Incorrect hostel password';
 

@@ -3,10 +3,11 @@ import { formatTimestamp } from '@bunkside/rules/zonedTime.js';
 import { queryRows } from '../database/queries.js';
 
 /**
- * The start of every activity query. $1 is the hostel id, $2 the caller's id and $3 the current time.
- * Times are read as numbers and `photos` as JSON, because pg parses timestamps and arrays slowly.
+ * Returns the start of an activity query. `hostelId` and `callerId` are SQL expressions, and $3 is the current
+ * time. Times are read as numbers and `photos` as JSON, because pg parses timestamps and arrays slowly.
  */
-export const SELECT_ACTIVITIES = `
+export function buildActivitySelect({ hostelId, callerId }) {
+  return `
   SELECT activities.id, activities.id::text || activities.xmin AS row_version,
          series_id, title, description, to_json(photos) AS photos,
          date_part('epoch', start_at) * 1000 AS start_ms,
@@ -14,13 +15,16 @@ export const SELECT_ACTIVITIES = `
          date_part('epoch', activities.created_at) * 1000 AS created_ms,
          meeting_label, meeting_lat, meeting_lng, price, currency, capacity, signup_open, signup_count, created_by,
          CASE WHEN status = 'published' AND end_at <= $3 THEN 'past' ELSE status END AS current_status,
-         activities.id IN (SELECT activity_id FROM signups WHERE membership_id = $2) AS signed_up,
+         activities.id IN (SELECT activity_id FROM signups WHERE membership_id = ${callerId}) AS signed_up,
          CASE WHEN own_entry.id IS NOT NULL THEN
            (SELECT count(*)::integer FROM waitlist_entries WHERE activity_id = activities.id AND id <= own_entry.id)
          END AS waitlist_position
     FROM activities
-    LEFT JOIN waitlist_entries own_entry ON own_entry.activity_id = activities.id AND own_entry.membership_id = $2
-   WHERE activities.hostel_id = $1`;
+    LEFT JOIN waitlist_entries own_entry ON own_entry.activity_id = activities.id AND own_entry.membership_id = ${callerId}
+   WHERE activities.hostel_id = ${hostelId}`;
+}
+
+export const SELECT_ACTIVITIES = buildActivitySelect({ hostelId: '$1', callerId: '$2' });
 
 export function buildActivityRecord(row, { hostelId, timezone }) {
   return {

@@ -1,7 +1,7 @@
 import { MAX_UPCOMING_ACTIVITIES } from '@bunkside/rules/activityLimits.js';
 import { queryRow } from '../database/queries.js';
+import { insertRow, updateRow } from '../database/rows.js';
 import { HttpError } from '../http/errors.js';
-import { insertRow, updateRow } from '../sql/rows.js';
 
 function convertToColumns(activity) {
   return {

@@ -1,9 +1,9 @@
 import { getActivityDefaults, newActivitySchema } from '@bunkside/rules/activities.js';
+import { acquireAdvisoryLock } from '../database/advisoryLock.js';
 import { queryRow } from '../database/queries.js';
 import { requireRecord } from '../http/errors.js';
 import { parseInput } from '../http/input.js';
 import { assertPhotosUsable } from '../photos/ownership.js';
-import { acquireAdvisoryLock } from '../sql/advisoryLock.js';
 import { announcePublication } from './activityNotices.js';
 import { assertWithinActivityLimit, insertActivityRow } from './activityRows.js';
 import { deleteUnusedOccurrences } from './deleteActivity.js';

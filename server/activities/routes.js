@@ -9,7 +9,7 @@ import { parseChanges, parseInput } from '../http/input.js';
 import { deleteUnusedPhotos } from '../photos/cleanup.js';
 import { allowAccess, assertAccess } from '../sessions/accessRules.js';
 import { hasPayments } from '../signups/activityLifecycle.js';
-import { serializeBoard } from './board.js';
+import { createBoardReader } from './board.js';
 import { createActivity } from './createActivity.js';
 import { deleteOccurrences } from './deleteActivity.js';
 import { findActivity } from './findActivity.js';
@@ -19,11 +19,12 @@ import { updateActivity } from './updateActivity.js';
 
 export function registerActivityRoutes(server, context) {
   const { pool, clock } = context;
+  const readBoard = createBoardReader(context);
 
   server.get('/activities', allowAccess('member'), async ({ session, query }, reply) => {
     const now = clock.now();
     if (query.status === undefined) {
-      return reply.type('application/json').send(await serializeBoard(pool, session, now));
+      return reply.type('application/json').send(await readBoard(session));
     }
     assertAccess(session, 'staff');
     const { status, page } = parseInput(listQuerySchema, query);

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { createFieldError } from '../fieldError.js';
+import { createFieldError } from '../http/errors.js';
 import {
   handleActivityCancelled,
   handleActivityMoved,

@@ -1,8 +1,7 @@
 import { IANAZone } from 'luxon';
 import { isUniqueViolation } from '../database/errors.js';
 import { queryRow } from '../database/queries.js';
-import { createFieldError } from '../fieldError.js';
-import { createValidationError, HttpError } from '../http/errors.js';
+import { createFieldError, createValidationError, HttpError } from '../http/errors.js';
 
 /** Node and PostgreSQL each have their own zone database, and either can lack `timezone`. */
 export async function assertTimezoneSupported(database, timezone) {

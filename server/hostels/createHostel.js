@@ -1,6 +1,6 @@
 import { runTransaction } from '../database/queries.js';
+import { insertRow } from '../database/rows.js';
 import { generateSecretKey, hashPassword } from '../sessions/secrets.js';
-import { insertRow } from '../sql/rows.js';
 import { convertToColumns } from './columns.js';
 import { assertTimezoneSupported, convertConflictError } from './constraints.js';
 

@@ -1,9 +1,9 @@
 import { recalculateAccessEnds } from '../access/departure.js';
 import { queryRow, runTransaction } from '../database/queries.js';
+import { updateRow } from '../database/rows.js';
 import { requireRecord } from '../http/errors.js';
 import { deleteUnusedPhotos } from '../photos/cleanup.js';
 import { assertPhotosUsable } from '../photos/ownership.js';
-import { updateRow } from '../sql/rows.js';
 import { convertToColumns } from './columns.js';
 import { assertTimezoneSupported, convertConflictError } from './constraints.js';
 import { enqueueLinkChangeMail } from './linkChangeMail.js';

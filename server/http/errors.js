@@ -30,3 +30,8 @@ export function requireRecord(record) {
   if (!record) throw createNotFoundError();
   return record;
 }
+
+/** Returns an HttpError whose message a form also shows beside `fieldName`. */
+export function createFieldError(status, code, fieldName, message) {
+  return new HttpError(status, code, message, { fields: { [fieldName]: message } });
+}

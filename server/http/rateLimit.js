@@ -1,5 +1,5 @@
-import { createHmac } from 'node:crypto';
 import { RateLimiterPostgres } from 'rate-limiter-flexible';
+import { createKeyedHash } from '../sessions/keyedHash.js';
 import { createRateLimitError } from './errors.js';
 
 /**
@@ -16,7 +16,7 @@ export function createRateLimit({ pool, settings }, { name, points, durationSeco
     points,
     duration: durationSeconds,
   });
-  const hashKey = (key) => createHmac('sha256', settings.jwtSecret).update(key).digest('base64url');
+  const hashKey = (key) => createKeyedHash(settings, key);
 
   return {
     /** Throws 429 when `key` has exceeded the limit. */

@@ -1,11 +1,11 @@
 import { removeDuplicateTags } from '@bunkside/rules/interests.js';
 import { lockOpenStay, saveDeparture } from '../access/departure.js';
 import { queryRow, runTransaction } from '../database/queries.js';
+import { updateRow } from '../database/rows.js';
 import { requireRecord } from '../http/errors.js';
 import { deleteUnusedPhotos } from '../photos/cleanup.js';
 import { assertPhotosUsable } from '../photos/ownership.js';
 import { syncGuestContact } from '../signups/guestLifecycle.js';
-import { updateRow } from '../sql/rows.js';
 
 /** A reference to another person's upload would keep that photo stored after they delete their data. */
 function assertOwnPhoto(transaction, session, photoUrl) {

@@ -1,6 +1,6 @@
 import { MAX_SIGNUPS_PER_ACTIVITY } from '@bunkside/rules/limits.js';
-import { createKeyedQueue } from '../access/keyedQueue.js';
 import { isUniqueViolation } from '../database/errors.js';
+import { createKeyedQueue } from '../database/keyedQueue.js';
 import { queryRow, runTransaction } from '../database/queries.js';
 import { requireRecord } from '../http/errors.js';
 import { lockActivitySummary } from './activitySummary.js';

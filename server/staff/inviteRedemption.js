@@ -1,6 +1,5 @@
 import { queryRow, runTransaction } from '../database/queries.js';
-import { createFieldError } from '../fieldError.js';
-import { HttpError } from '../http/errors.js';
+import { createFieldError, HttpError } from '../http/errors.js';
 import { findAccountById } from './accounts.js';
 import { getStaffRateLimits, limitFailedAttempts } from './rateLimits.js';
 

@@ -1,6 +1,5 @@
 import { runTransaction } from '../database/queries.js';
-import { createFieldError } from '../fieldError.js';
-import { requireRecord } from '../http/errors.js';
+import { createFieldError, requireRecord } from '../http/errors.js';
 import { hashPassword, verifyPassword } from '../sessions/secrets.js';
 import { findAccountById } from './accounts.js';
 import { getStaffRateLimits, limitFailedAttempts } from './rateLimits.js';

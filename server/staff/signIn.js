@@ -1,4 +1,4 @@
-import { createFieldError } from '../fieldError.js';
+import { createFieldError } from '../http/errors.js';
 import { generateSecretKey, hashPassword, verifyPassword } from '../sessions/secrets.js';
 import { findAccountByEmail } from './accounts.js';
 import { getStaffRateLimits, limitFailedAttempts } from './rateLimits.js';

@@ -1,5 +1,5 @@
 import { queryRow, runTransaction } from '../database/queries.js';
-import { createFieldError } from '../fieldError.js';
+import { createFieldError } from '../http/errors.js';
 import { hashPassword } from '../sessions/secrets.js';
 import { findAccountById } from './accounts.js';
 import { limitInviteAttempts, redeemInvite } from './inviteRedemption.js';

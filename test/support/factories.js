@@ -3,8 +3,8 @@
 import { randomUUID } from 'node:crypto';
 import { foldText } from '@bunkside/rules/text.js';
 import { DAY_MS, HOUR_MS } from '@bunkside/rules/time.js';
+import { insertRow as insertDatabaseRow } from '../../server/database/rows.js';
 import { generateSecretKey, hashPassword } from '../../server/sessions/secrets.js';
-import { insertRow as insertDatabaseRow } from '../../server/sql/rows.js';
 import { createHttpClient } from './httpClient.js';
 
 export const GUEST_PASSWORD = 'river42';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { updateRow } from '../../../server/sql/rows.js';
+import { updateRow } from '../../../server/database/rows.js';
 import { createHostel } from '../../support/factories.js';
 import { joinAsGuest, postJoin } from '../../support/joinRequests.js';
 import { useTestServer } from '../../support/useTestServer.js';

@@ -1,6 +1,6 @@
 // `table` and the keys of `columns` are interpolated into SQL, so they must never come from a request.
 // A column whose value is undefined is omitted.
-import { queryRow } from '../database/queries.js';
+import { queryRow } from './queries.js';
 
 function splitColumns(columns) {
   const names = Object.keys(columns).filter((name) => columns[name] !== undefined);
