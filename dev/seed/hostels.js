@@ -1,10 +1,10 @@
 // Everything in dev/seed is invented: the town, the hostels and the people.
-import { locateHouse } from '../town/grid.js';
+import { locateHouse, TOWN_NAME } from '../town/grid.js';
 
 export const STAFF_PASSWORD = 'bunkside-dev';
 export const RECEPTIONIST = { name: 'Tomás', email: 'reception@riverhouse.example' };
 
-const TOWN_DEFAULTS = { city: 'Lisbon', timezone: 'Europe/Lisbon', currency: 'EUR' };
+const TOWN_DEFAULTS = { city: TOWN_NAME, timezone: 'Europe/Lisbon', currency: 'EUR' };
 
 export const RIVER_HOUSE = {
   owner: { name: 'Marta', email: 'owner@riverhouse.example' },

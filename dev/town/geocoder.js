@@ -1,10 +1,9 @@
 import { measureDistance } from '@bunkside/rules/distance.js';
 import { matchesSearch } from '@bunkside/rules/text.js';
-import { locateHouse, ROW_STREET_NAMES } from './grid.js';
+import { locateHouse, ROW_STREET_NAMES, TOWN_NAME } from './grid.js';
 import { TOWN_PLACES } from './places.js';
 
-const CITY = 'Lisbon';
-const AREA = `${CITY}, Portugal`;
+const AREA = `${TOWN_NAME}, Portugal`;
 const MAX_RESULT_COUNT = 5;
 const MAX_REVERSE_METRES = 150;
 // Number 12 is first because the hostel has it. Number 15 would stand in the river.
@@ -20,7 +19,7 @@ const UNSEEDED_PLACES = [
 
 function createResult({ name = null, category = null, address, lat, lng }) {
   const label = name ? `${name}, ${address}` : address;
-  return { label, area: AREA, name, address, city: CITY, category, lat, lng };
+  return { label, area: AREA, name, address, city: TOWN_NAME, category, lat, lng };
 }
 
 /** Implements the geocoder interface with the fixed addresses of the invented town. */

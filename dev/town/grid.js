@@ -1,6 +1,7 @@
 // The invented town is laid out on a grid of blocks: columns run west to east and rows south to north.
 // projectGridPoint rotates and bends the grid, so that its streets are not straight.
 
+export const TOWN_NAME = 'Porto Sereno';
 export const TOWN_CENTRE = { lat: 38.71, lng: -9.14 };
 export const FIRST_COLUMN = -7;
 export const FIRST_ROW = -3;

@@ -22,7 +22,7 @@ test('every seeded place lies in the town', () => {
 });
 
 test('the geocoder puts 12 Harbour Street at the centre of the town', async () => {
-  const [{ lat, lng }] = await createTownGeocoder().findByText('12 harbour street, Lisbon');
+  const [{ lat, lng }] = await createTownGeocoder().findByText('12 harbour street, Porto Sereno');
   assert.deepEqual({ lat, lng }, TOWN_CENTRE);
 });
 
