@@ -23,11 +23,11 @@ CREATE TRIGGER notify_staff AFTER INSERT OR UPDATE OR DELETE ON staff_members
 CREATE TRIGGER notify_me AFTER UPDATE ON staff_members
   FOR EACH ROW EXECUTE FUNCTION notify_change('me', 'hostel_id', 'user_id');
 
--- A user row has no hostel id for notify_change. A no-op update of its staff_members row fires the
--- triggers above, so that a new name or photo reaches open screens.
+-- notify_change does not fit here, because a user row has no hostel id.
 CREATE FUNCTION notify_user_change() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-  UPDATE staff_members SET added_at = added_at WHERE user_id = NEW.id;
+  PERFORM publish_change('staff', hostel_id::text), publish_change('me', hostel_id::text, user_id::text)
+     FROM staff_members WHERE user_id = NEW.id;
   RETURN NULL;
 END
 $$;

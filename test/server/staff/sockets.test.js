@@ -85,3 +85,11 @@ test('the owner’s socket reports a staff member’s new name', async () => {
 
   await client.waitForFrame((frame) => frame.topic === 'staff');
 });
+
+test('a staff member’s own socket reports their new name', async () => {
+  const { staff, client } = await connectStaffMember();
+
+  await staff.put('/me', { name: 'Samantha' });
+
+  await client.waitForFrame((frame) => frame.topic === 'me');
+});
