@@ -50,8 +50,11 @@ export const staffSignInSchema = createSchema({
 
 export const resetRequestSchema = createSchema({ email: createEmailField({ required: true }) });
 
-export const passwordResetSchema = createSchema({
+export const resetTokenSchema = createSchema({
   token: createTextField({ label: 'Reset link', max: 100, required: true }),
+});
+
+export const passwordResetSchema = resetTokenSchema.shape({
   password: createNewPasswordField('New password'),
 });
 

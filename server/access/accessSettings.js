@@ -9,7 +9,8 @@ async function findAccessColumns(database, hostelId) {
   return requireRecord(
     await queryRow(
       database,
-      'SELECT name, password_hash, password_changed_at, join_key, approval_required FROM hostels WHERE id = $1',
+      `SELECT name, password_hash, password_changed_at, join_key, approval_required, listed
+         FROM hostels WHERE id = $1`,
       [hostelId],
     ),
   );
@@ -22,6 +23,7 @@ export async function findAccessSettings({ pool, settings }, { hostelId, timezon
     // Browsers never send a fragment, so the key stays out of server and proxy logs.
     joinUrl: `${settings.publicUrl}/app/join#${hostel.join_key}`,
     approvalRequired: hostel.approval_required,
+    listed: hostel.listed,
     passwordChangedAt: formatTimestamp(hostel.password_changed_at, timezone),
   };
 }

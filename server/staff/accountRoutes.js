@@ -3,6 +3,7 @@ import {
   passwordChangeSchema,
   passwordResetSchema,
   resetRequestSchema,
+  resetTokenSchema,
   staffSignInSchema,
   staffSignUpSchema,
 } from '@bunkside/rules/staffAccounts.js';
@@ -11,7 +12,7 @@ import { parseInput } from '../http/input.js';
 import { allowAccess } from '../sessions/accessRules.js';
 import { createTokenResponse } from './accounts.js';
 import { joinHostelStaff } from './inviteRedemption.js';
-import { requestPasswordReset, resetPassword } from './passwordReset.js';
+import { checkResetToken, requestPasswordReset, resetPassword } from './passwordReset.js';
 import { changePassword } from './passwords.js';
 import { authenticateAccount } from './signIn.js';
 import { createAccount } from './signUp.js';
@@ -38,6 +39,11 @@ export function registerAccountRoutes(server, context) {
     });
     return reply.status(204).send();
   });
+
+  // A POST, so that the token travels in the body and not in a URL.
+  server.post('/staff/check-reset-link', allowAccess('public'), async ({ body }) =>
+    checkResetToken(context, parseInput(resetTokenSchema, body).token),
+  );
 
   server.post('/staff/reset-password', allowAccess('public'), async ({ body }) => {
     const account = await resetPassword(context, parseInput(passwordResetSchema, body));

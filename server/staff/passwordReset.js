@@ -14,6 +14,10 @@ function hashResetToken(token) {
   return createHash('sha256').update(token).digest('base64url');
 }
 
+function createInvalidLinkError() {
+  return new HttpError(400, 'invalid_reset_link', 'This link has expired or was already used.');
+}
+
 /** Runs the same statements whether or not `email` has an account, so that the timing reveals nothing. */
 export async function requestPasswordReset(context, { email, ipAddress }) {
   const limits = getStaffRateLimits(context);
@@ -56,6 +60,17 @@ export async function sendPasswordResetMail(context, { userId }) {
   });
 }
 
+/** Returns the `{ email }` of the account that `token` can reset, without consuming `token`. */
+export async function checkResetToken({ pool, clock }, token) {
+  const account = await queryRow(
+    pool,
+    'SELECT email FROM password_resets JOIN users ON id = user_id WHERE token_hash = $1 AND expires_at > $2',
+    [hashResetToken(token), clock.now()],
+  );
+  if (!account) throw createInvalidLinkError();
+  return account;
+}
+
 /** Consumes `token`, sets `password`, and returns the updated account. */
 export function resetPassword({ pool, clock }, { token, password }) {
   return runTransaction(pool, async (transaction) => {
@@ -64,7 +79,7 @@ export function resetPassword({ pool, clock }, { token, password }) {
       'DELETE FROM password_resets WHERE token_hash = $1 AND expires_at > $2 RETURNING user_id',
       [hashResetToken(token), clock.now()],
     );
-    if (!reset) throw new HttpError(400, 'invalid_reset_link', 'This link has expired or was already used.');
+    if (!reset) throw createInvalidLinkError();
     // Hashed after the token check, so that a request without a valid token costs no Argon2 run.
     return replacePasswordHash(transaction, reset.user_id, await hashPassword(password));
   });

@@ -31,3 +31,8 @@ test('a current guest of an unlisted hostel can resume their stay', async () => 
   await updateRow(server.pool, 'hostels', hostel.id, { listed: false });
   assert.equal((await guest.joinAgain()).body.membership.id, guest.id);
 });
+
+test('the access settings tell the owner that the hostel is unlisted', async () => {
+  const { id, owner } = await createHostel(server, { listed: false });
+  assert.equal((await owner.get(`/hostels/${id}/access`)).body.listed, false);
+});

@@ -23,6 +23,10 @@ function resetPassword(token, password = NEW_PASSWORD) {
   return server.anonymous.post('/staff/reset-password', { token, password });
 }
 
+function checkResetLink(token) {
+  return server.anonymous.post('/staff/check-reset-link', { token });
+}
+
 async function createAccountWithResetLink() {
   const account = await createAccount(server);
   return { account, ...(await requestResetLink(server, account.row.email)) };
@@ -82,6 +86,28 @@ test('the reset link carries its token in the fragment', async () => {
   const { url, token } = await createAccountWithResetLink();
 
   assert.equal(url, `${server.url}/app/reset-password#token=${token}`);
+});
+
+test('checking a reset link returns the email of its account', async () => {
+  const { account, token } = await createAccountWithResetLink();
+
+  assert.deepEqual((await checkResetLink(token)).body, { email: account.row.email });
+});
+
+test('checking a reset link does not consume it', async () => {
+  const { token } = await createAccountWithResetLink();
+
+  await checkResetLink(token);
+
+  assert.equal((await resetPassword(token)).status, 200);
+});
+
+test('an expired reset link fails its check', async () => {
+  const { token } = await createAccountWithResetLink();
+
+  server.clock.advance(HOUR_MS);
+
+  assert.equal((await checkResetLink(token)).body.code, 'invalid_reset_link');
 });
 
 test('the reset token is stored only as a hash', async () => {

@@ -89,6 +89,10 @@ export const ACCESS_ROUTES = {
     allowed: EVERYONE,
     buildRequest: async ({ records }) => ({ body: { email: await records.createAccountEmail() } }),
   },
+  'POST /staff/check-reset-link': {
+    allowed: EVERYONE,
+    buildRequest: async ({ records }) => ({ body: { token: await records.createResetToken() } }),
+  },
   'POST /staff/reset-password': {
     allowed: EVERYONE,
     buildRequest: async ({ records }) => ({
