@@ -1,6 +1,7 @@
 import { MESSAGE_PAGE_SIZE } from '@bunkside/rules/chat.js';
 import { queryRow, queryRows } from '../database/queries.js';
 import { requireRecord } from '../http/errors.js';
+import { listBlockedIds } from '../safety/blocks.js';
 import { AUTHOR_JOIN, formatMessage, MESSAGE_COLUMNS } from './messageRecord.js';
 
 const MAX_SEQ = 2 ** 31 - 1;
@@ -10,7 +11,7 @@ const SELECT_VISIBLE = `
   SELECT ${MESSAGE_COLUMNS} FROM messages message ${AUTHOR_JOIN}
    WHERE message.hostel_id = $1 AND NOT message.deleted
      AND CASE WHEN message.notice_kind = 'seat_granted' THEN $2 = ANY(message.notice_recipient_ids)
-              ELSE (message.author_id = ANY($3)) IS NOT TRUE END`;
+              ELSE (message.author_id = ANY($3) OR $2 = ANY(message.hidden_from_ids)) IS NOT TRUE END`;
 const SELECT_PAGE = {
   name: 'select_message_page',
   text: `${SELECT_VISIBLE} AND message.seq < $4 ORDER BY message.seq DESC LIMIT ${MESSAGE_PAGE_SIZE}`,
@@ -20,14 +21,9 @@ const SELECT_PINNED = {
   text: `${SELECT_VISIBLE} AND message.pinned_until > $4 ORDER BY message.pinned_until DESC`,
 };
 const SELECT_MESSAGE = { name: 'select_message', text: `${SELECT_VISIBLE} AND message.id = $4` };
-const SELECT_BLOCKED_IDS = {
-  name: 'select_blocked_ids',
-  text: `SELECT blocked_id AS id FROM blocks WHERE blocker_id = $1
-         UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = $1`,
-};
 
 async function queryVisibleMessages(database, session, statement, value) {
-  const blockedIds = (await queryRows(database, SELECT_BLOCKED_IDS, [session.id])).map(({ id }) => id);
+  const blockedIds = await listBlockedIds(database, session.id);
   const viewer = { id: session.id, timezone: session.timezone, blockedIds };
   const rows = await queryRows(database, statement, [session.hostelId, session.id, blockedIds, value]);
   return rows.map((row) => formatMessage(row, viewer));

@@ -16,10 +16,11 @@ export const MESSAGE_COLUMNS = `
   message.id, message.hostel_id, message.seq, message.author_id, message.author_role, message.client_id,
   message.body, message.reply_to_id, message.reactions, message.broadcast, message.pinned_until,
   message.deleted, message.notice_kind, message.notice_activity_id, message.notice_recipient_ids,
-  message.sent_at, author.name AS author_name, author.photo_url AS author_photo_url,
+  message.hidden_from_ids, message.sent_at, author.name AS author_name, author.photo_url AS author_photo_url,
   CASE WHEN message.reply_to_id IS NOT NULL THEN (
     SELECT json_build_object('authorId', quoted.author_id, 'authorRole', quoted.author_role,
-                             'authorName', quoted_author.name, 'body', left(quoted.body, ${QUOTE_LENGTH}))
+                             'authorName', quoted_author.name, 'body', left(quoted.body, ${QUOTE_LENGTH}),
+                             'hiddenFromIds', quoted.hidden_from_ids)
       FROM messages quoted ${buildPersonJoin('quoted_author', 'quoted.author_id')}
      WHERE quoted.id = message.reply_to_id AND quoted.hostel_id = message.hostel_id
        AND NOT quoted.deleted AND quoted.notice_kind IS DISTINCT FROM 'seat_granted') END AS quote`;
@@ -30,15 +31,18 @@ export function getAuthorName(name, authorRole) {
 }
 
 /** A `viewer` is `{ id, timezone, blockedIds }`, where `blockedIds` covers blocks in both directions. */
+function isHiddenByBlock(viewer, { authorId, hiddenFromIds }) {
+  return hiddenFromIds ? hiddenFromIds.includes(viewer.id) : viewer.blockedIds.includes(authorId);
+}
+
 export function isVisibleTo(row, viewer) {
   if (row.notice_kind === 'seat_granted') return row.notice_recipient_ids.includes(viewer.id);
-  return !viewer.blockedIds.includes(row.author_id);
+  return !isHiddenByBlock(viewer, { authorId: row.author_id, hiddenFromIds: row.hidden_from_ids });
 }
 
 function formatQuote({ reply_to_id: id, quote }, viewer) {
   if (!id) return null;
-  if (!quote || viewer.blockedIds.includes(quote.authorId))
-    return { id, authorId: null, authorName: null, body: null };
+  if (!quote || isHiddenByBlock(viewer, quote)) return { id, authorId: null, authorName: null, body: null };
   return {
     id,
     authorId: quote.authorId,

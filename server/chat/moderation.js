@@ -1,5 +1,8 @@
 import { queryRow, queryRows } from '../database/queries.js';
+import { listBlockedIds } from '../safety/blocks.js';
 import { appendEvent } from './eventLog.js';
+
+const PERSON_LIST_COLUMNS = ['notice_recipient_ids', 'hidden_from_ids'];
 
 /** Erases the text of a message. Does nothing when it is missing or already deleted. */
 export async function deleteMessage(transaction, { hostelId, messageId }) {
@@ -11,22 +14,31 @@ export async function deleteMessage(transaction, { hostelId, messageId }) {
   if (rowCount > 0) await appendEvent(transaction, hostelId, 'delete', messageId);
 }
 
-/** Removes every link between `authorId` and the chat: authorship, reactions and notices. */
+async function removePersonReferences(transaction, personId) {
+  for (const column of PERSON_LIST_COLUMNS) {
+    await transaction.query(
+      `UPDATE messages SET ${column} = array_remove(${column}, $1) WHERE ${column} @> ARRAY[$1::uuid]`,
+      [personId],
+    );
+  }
+  await transaction.query('UPDATE messages SET reactions = reactions - $1 WHERE reactions ? $1', [personId]);
+}
+
+/**
+ * Removes every link between `authorId` and the chat. Call it before deleting the author's blocks:
+ * the messages stay hidden from the other guest of each block.
+ */
 export async function anonymizeAuthor(transaction, { authorId, eraseMessages = false }) {
-  await transaction.query(
-    `UPDATE messages SET notice_recipient_ids = array_remove(notice_recipient_ids, $1)
-      WHERE notice_recipient_ids @> ARRAY[$1::uuid]`,
-    [authorId],
-  );
-  await transaction.query('UPDATE messages SET reactions = reactions - $1 WHERE reactions ? $1', [authorId]);
+  await removePersonReferences(transaction, authorId);
   const rooms = await queryRows(
     transaction,
     `WITH anonymized AS (
        UPDATE messages
-          SET author_id = NULL, client_id = NULL, deleted = deleted OR $2, body = CASE WHEN $2 THEN '' ELSE body END
+          SET author_id = NULL, client_id = NULL, hidden_from_ids = nullif($3::uuid[], '{}'),
+              deleted = deleted OR $2, body = CASE WHEN $2 THEN '' ELSE body END
         WHERE author_id = $1 RETURNING hostel_id, author_role)
      SELECT DISTINCT hostel_id, author_role FROM anonymized ORDER BY hostel_id`,
-    [authorId, eraseMessages],
+    [authorId, eraseMessages, await listBlockedIds(transaction, authorId)],
   );
   for (const room of rooms) {
     await appendEvent(

@@ -24,6 +24,8 @@ CREATE TABLE messages (
   notice_kind text,
   notice_activity_id uuid,
   notice_recipient_ids uuid[],
+  -- Set when author_id is erased: the guests who had a block with the author, in either direction.
+  hidden_from_ids uuid[],
   sent_at timestamptz NOT NULL,
   UNIQUE (hostel_id, seq),
   UNIQUE (client_id, author_id)
@@ -32,6 +34,7 @@ CREATE INDEX ON messages (author_id, sent_at);
 CREATE INDEX ON messages (hostel_id, pinned_until) WHERE pinned_until IS NOT NULL;
 CREATE INDEX ON messages USING gin (reactions) WHERE reactions IS NOT NULL;
 CREATE INDEX ON messages USING gin (notice_recipient_ids) WHERE notice_recipient_ids IS NOT NULL;
+CREATE INDEX ON messages USING gin (hidden_from_ids) WHERE hidden_from_ids IS NOT NULL;
 
 -- Every numbered event other than a new message. `subject_id` is a message or a person, by `type`.
 CREATE TABLE chat_events (

@@ -4,6 +4,18 @@ import { findGuestDevice, lockDevice } from '../access/deviceRestrictions.js';
 import { queryRow, queryRows, runTransaction } from '../database/queries.js';
 import { HttpError, requireRecord } from '../http/errors.js';
 
+const SELECT_BLOCKED_IDS = {
+  name: 'select_blocked_ids',
+  text: `SELECT blocked_id AS id FROM blocks WHERE blocker_id = $1
+         UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = $1`,
+};
+
+/** Returns the ids of the guests whom `personId` has blocked, and of those who have blocked `personId`. */
+export async function listBlockedIds(database, personId) {
+  const rows = await queryRows(database, SELECT_BLOCKED_IDS, [personId]);
+  return rows.map(({ id }) => id);
+}
+
 /** Omits inherited blocks, which would tell `session` who else has used a blocked guest's device. */
 export function listBlockedGuests(database, session) {
   return queryRows(

@@ -41,6 +41,13 @@ describe('a block', () => {
     assert.equal(await getProfileStatus(ana, await joinOnBensDevice('Bruno')), 404);
   });
 
+  test('hides the blocker’s messages after the blocker’s own Delete my data', async () => {
+    await blockBen();
+    await postMessage(server, ana, 'Off to Porto tomorrow');
+    await ana.delete('/me');
+    assert.deepEqual((await ben.get('/messages')).body, []);
+  });
+
   test('of an ended stay covers the device’s current stay', async () => {
     await ben.post('/me/leave');
     const bruno = await joinOnBensDevice('Bruno');
@@ -68,6 +75,45 @@ describe('a block', () => {
     const carla = await joinOnBensDevice('Carla');
     await carla.put(`/guests/${ben.id}/block`);
     assert.equal(await getProfileStatus(carla, carla), 200);
+  });
+});
+
+describe('a message that a block hid before its author deleted their data', () => {
+  let carla;
+  let message;
+
+  beforeEach(async () => {
+    carla = await createGuest(server, hostel, { display_name: 'Carla' });
+    message = await postMessage(server, ben, 'Which room are you in?');
+    await ana.put(`/guests/${ben.id}/block`);
+    await ben.delete('/me');
+  });
+
+  test('stays out of the blocker’s history', async () => {
+    assert.deepEqual((await ana.get('/messages')).body, []);
+  });
+
+  test('stays out of the blocker’s replay', async () => {
+    const chat = await connectChat(server, ana, { after: 0 });
+    assert.deepEqual(chat.getBodies(), []);
+  });
+
+  test('is not quoted to the blocker', async () => {
+    await postMessage(server, carla, 'Leave her alone', { replyToId: message.id });
+    const [reply] = (await ana.get('/messages')).body;
+    assert.equal(reply.replyTo.body, null);
+  });
+
+  test('is visible to other guests', async () => {
+    assert.equal((await carla.get('/messages')).body[0].id, message.id);
+  });
+
+  test('holds no id of a blocker who deletes their own data', async () => {
+    await ana.delete('/me');
+    const { rowCount } = await server.pool.query('SELECT FROM messages WHERE $1 = ANY(hidden_from_ids)', [
+      ana.id,
+    ]);
+    assert.equal(rowCount, 0);
   });
 });
 
