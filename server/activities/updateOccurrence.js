@@ -1,11 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { createFieldError } from '../http/errors.js';
-import {
-  handleActivityCancelled,
-  handleActivityMoved,
-  hasPayments,
-  promoteWaitlist,
-} from '../signups/activityLifecycle.js';
+import { handleActivityCancelled, handleActivityMoved, hasPayments } from '../signups/activityLifecycle.js';
+import { promoteWaitlist } from '../signups/promotion.js';
 import { updateActivityRow } from './activityRows.js';
 import { assertNotEnded, isSameSchedule } from './schedule.js';
 

@@ -3,8 +3,6 @@ import { queryRow, queryRows } from '../database/queries.js';
 import { enqueueSignupMail } from './queuedMail.js';
 import { createRefunds } from './refunds.js';
 
-export { promoteWaitlist } from './promotion.js';
-
 function findSigners(transaction, activityId) {
   return queryRows(transaction, 'SELECT id, membership_id, email FROM signups WHERE activity_id = $1', [
     activityId,

@@ -42,6 +42,10 @@ export function assertNotCancelled(activity) {
   if (activity.status === 'cancelled') throw createConflictError('activity_cancelled');
 }
 
+export function assertNotPast(activity, now) {
+  if (activity.endAt <= now) throw createConflictError('activity_ended');
+}
+
 export function assertBelowSignupLimit(activity) {
   if (activity.signupCount >= MAX_SIGNUPS_PER_ACTIVITY) throw createConflictError('signup_limit');
 }

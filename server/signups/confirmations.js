@@ -5,7 +5,7 @@ import { HttpError, requireRecord } from '../http/errors.js';
 import { classifyMailError, FAILURE_MESSAGES } from '../mail/mailFailures.js';
 import { sendWithinLimit } from '../mail/mailLimit.js';
 import { renderMail } from '../mail/renderMail.js';
-import { assertNotCancelled, findActivitySummary } from './activitySummary.js';
+import { assertNotCancelled, assertNotPast, findActivitySummary } from './activitySummary.js';
 import { findActivityWithHostel } from './calendar.js';
 import { createConflictError } from './conflicts.js';
 import { buildSignupMail } from './mailContent.js';
@@ -75,7 +75,7 @@ async function sendInBatches(context, { activity, recipients, resend }) {
 function assertConfirmable(activity, now) {
   assertNotCancelled(activity);
   if (activity.status === 'draft') throw createConflictError('activity_draft');
-  if (activity.endAt <= now) throw createConflictError('activity_ended');
+  assertNotPast(activity, now);
 }
 
 /** Resolves with the counts `{ sent, failed }`. Throws 429 or 503 when a fatal failure let nothing through. */

@@ -37,6 +37,7 @@ function describeTime({ start_at, end_at, timezone }) {
 
 function describePrice({ price, currency }, signup) {
   const priceText = formatPrice(price, currency);
+  if (!signup.paid && !isZeroAmount(price)) return `${priceText} (pay in person)`;
   if (!signup.paid || isZeroAmount(signup.amount_paid)) return priceText;
   return `${priceText} (you’ve paid ${formatMoney(signup.amount_paid, currency)})`;
 }

@@ -29,6 +29,7 @@ export function formatRefund(row, { currency, timezone }) {
     email: row.email,
     note: row.note,
     amount: normalizeAmount(row.amount, currency),
+    currency,
     reason: row.reason,
     status: row.status,
     createdAt: formatTimestamp(row.created_at, timezone),

@@ -12,7 +12,7 @@ import { buildCalendarFile, CALENDAR_CONTENT_TYPE, findActivityWithHostel } from
 import { sendConfirmations } from './confirmations.js';
 import { buildSignupCsv } from './csv.js';
 import { cancelGuestSignup, signUpGuest } from './guestSignup.js';
-import { updateRefundStatus } from './refunds.js';
+import { listHostelRefunds, updateRefundStatus } from './refunds.js';
 import { loadSignupList } from './signupList.js';
 import { addSignup, removeSignup, updateSignup } from './staffEntries.js';
 import { joinWaitlist, leaveWaitlist, promoteWaitingGuest } from './waitlist.js';
@@ -63,6 +63,8 @@ function registerStaffRoutes(server, context) {
     await removeSignup(context, session, { signupId: params.id, refundStatus: refundStatus ?? 'due' });
     return reply.status(204).send();
   });
+
+  server.get('/refunds', staffOnly, async ({ session }) => listHostelRefunds(context, session));
 
   server.put('/refunds/:id', staffOnly, async ({ session, params, body }) => {
     const { status } = parseInput(refundSchema, body);

@@ -1,7 +1,12 @@
 import { isFull } from '@bunkside/rules/activityStates.js';
 import { queryRow, queryRows, runTransaction } from '../database/queries.js';
 import { requireRecord } from '../http/errors.js';
-import { assertBelowSignupLimit, assertNotCancelled, lockActivitySummary } from './activitySummary.js';
+import {
+  assertBelowSignupLimit,
+  assertNotCancelled,
+  assertNotPast,
+  lockActivitySummary,
+} from './activitySummary.js';
 import { createConflictError } from './conflicts.js';
 import { findGuestSignup } from './guestSignup.js';
 import { grantSeats } from './promotion.js';
@@ -66,12 +71,15 @@ export function leaveWaitlist({ pool }, session, activityId) {
 /** Lets staff seat one waiting guest, out of order and past capacity. */
 export function promoteWaitingGuest({ pool, clock }, session, { activityId, membershipId }) {
   return runTransaction(pool, async (transaction) => {
-    assertBelowSignupLimit(await lockActivitySummary(transaction, session, activityId));
+    const activity = await lockActivitySummary(transaction, session, activityId);
+    const now = clock.now();
+    assertNotPast(activity, now);
+    assertBelowSignupLimit(activity);
     const entry = await queryRow(
       transaction,
       'SELECT id FROM waitlist_entries WHERE activity_id = $1 AND membership_id = $2',
       [activityId, membershipId],
     );
-    await grantSeats(transaction, { activityId, entryIds: [requireRecord(entry).id], now: clock.now() });
+    await grantSeats(transaction, { activityId, entryIds: [requireRecord(entry).id], now });
   });
 }

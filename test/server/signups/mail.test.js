@@ -124,7 +124,7 @@ describe('a confirmation', () => {
       'Saturday 10 July 2027, 22:00',
       'Reception',
       'destination=38.71%2C-9.14',
-      '€10.00',
+      '€10.00 (pay in person)',
     ]) {
       assert.ok(message.text.includes(expected) && message.html.includes(expected), expected);
     }

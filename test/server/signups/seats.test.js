@@ -179,6 +179,13 @@ describe('the waiting list', () => {
     assert.deepEqual(getMembershipIds((await getList()).waitlist), [firstGuest.id]);
   });
 
+  test('refuses to seat a waiting guest once the activity has ended', async () => {
+    const { activity, owner, path, firstGuest } = await createFullActivity();
+    server.clock.set(activity.end_at);
+    const { body } = await owner.post(`${path}/waitlist/${firstGuest.id}/promote`);
+    assert.equal(body.code, 'activity_ended');
+  });
+
   test('lets staff seat any waiting guest past capacity', async () => {
     const { owner, path, seatedGuest, secondGuest, getList } = await createFullActivity();
     await owner.post(`${path}/waitlist/${secondGuest.id}/promote`);

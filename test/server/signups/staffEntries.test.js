@@ -158,6 +158,19 @@ describe('the CSV export', () => {
     assert.match(await exportEntry({ name: '=1+1', paid: true }), /\r\n'=1\+1,,Paid,10\.00,EUR,No,/);
   });
 
+  for (const note of ['4/2', '00351912345678']) {
+    test(`keeps the note ${note} as text`, async () => {
+      assert.match(await exportEntry({ note }), new RegExp(`,'${note},`));
+    });
+  }
+
+  test('does not call a payer of a cancelled activity "Not paid"', async () => {
+    const { activity, owner, path, postEntry } = await createSignupFixture(server);
+    await postEntry({ paid: true });
+    await owner.put(path, { status: 'cancelled' });
+    assert.match((await owner.get(`/signups/export?activityId=${activity.id}`)).body, /Ben,,Cancelled,/);
+  });
+
   test('quotes a note with a line break', async () => {
     assert.match(await exportEntry({ note: 'Vegan\n=1+1' }), /,"Vegan\n=1\+1",/);
   });

@@ -116,6 +116,7 @@ export const ACTIVITY_ROUTES = {
       query: { refundStatus: 'due' },
     }),
   },
+  'GET /refunds': { allowed: STAFF },
   'PUT /refunds/:id': {
     allowed: STAFF,
     buildRequest: async ({ records }) => ({
