@@ -1,6 +1,6 @@
 import { areCoordinatesValid } from '@bunkside/rules/coordinates.js';
 import { parseCoordinates } from '@bunkside/rules/parseCoordinates.js';
-import { useState } from 'react';
+import { useImperativeHandle, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { geocodeApi } from '../services/api/geocodeApi';
 
@@ -9,6 +9,8 @@ export function useLocationField({ form, addressName, latName, lngName }) {
   const address = useController({ control: form.control, name: addressName });
   const lat = useController({ control: form.control, name: latName });
   const lng = useController({ control: form.control, name: lngName });
+  // The pin has no input of its own, so a submit with no pin focuses the address above it.
+  useImperativeHandle(lat.field.ref, () => ({ focus: () => form.setFocus(addressName) }));
   const [getNearestAddresses] = geocodeApi.useLazyGetNearestAddressesQuery();
   // The text typed since the pin was last set.
   const [searchText, setSearchText] = useState('');

@@ -6,8 +6,30 @@ import { CAMERA_DURATION_MS, ZOOM } from '../constants/map';
 const VENDOR_PATH = '/app/vendor';
 const MOUSE_HOLD_MS = 500;
 
-export const STYLE_SHEET_URL = `${VENDOR_PATH}/maplibre-gl.css`;
-export const LOGO_STYLE_SHEET_URL = `${VENDOR_PATH}/mapbox-gl.css`;
+let styleSheetText = null;
+
+async function fetchVendorFile(fileName) {
+  const response = await fetch(`${VENDOR_PATH}/${fileName}`);
+  // A Wi-Fi login page answers any request with status 200.
+  const isHtml = response.headers.get('content-type')?.startsWith('text/html');
+  if (!response.ok || isHtml)
+    throw new Error(`Unexpected response for ${fileName}: status ${response.status}`);
+  return response.text();
+}
+
+/**
+ * Downloads MapLibre's worker and resolves with its CSS. Call it before createMap. A failure rejects, whereas
+ * a failed `<link>` or worker URL is reported as a global error.
+ */
+export async function loadVendorFiles() {
+  if (styleSheetText) return styleSheetText;
+  const [workerSource, ...styleSheets] = await Promise.all(
+    ['maplibre-gl-worker.mjs', 'maplibre-gl.css', 'mapbox-gl.css'].map(fetchVendorFile),
+  );
+  setWorkerUrl(URL.createObjectURL(new Blob([workerSource], { type: 'text/javascript' })));
+  styleSheetText = styleSheets.join('\n');
+  return styleSheetText;
+}
 
 function convertToPoint({ lngLat }) {
   const { lat, lng } = lngLat.wrap();
@@ -50,7 +72,6 @@ function forwardEvents(map, callHandler) {
 
 /** Returns a map with no style, or null without WebGL 2. Its events reach `callHandler(handlerName, payload)`. */
 export function createMap(container, { camera, isInteractive }, callHandler) {
-  setWorkerUrl(`${VENDOR_PATH}/maplibre-gl-worker.mjs`);
   let map;
   try {
     map = new MapLibreMap({

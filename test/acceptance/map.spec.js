@@ -127,6 +127,23 @@ test('the list takes over when every tile fails', async ({ server, openApp }) =>
   await expect(getButton(page, /^Tasca da Inês/)).toBeVisible();
 });
 
+test('a map whose worker and style sheets failed to download loads on Try again', async ({
+  server,
+  openApp,
+}) => {
+  const hostel = await createHostel(server);
+  await addPlaces(hostel, [CITY_MUSEUM]);
+  const page = await openApp(await createGuest(server, hostel), 'info');
+  await page.route('**/vendor/**', (route) => route.abort());
+  await openTab(page, 'Map');
+  await expect(page.getByText('The map didn’t load')).toBeVisible();
+
+  await page.unroute('**/vendor/**');
+  await getButton(page, 'Try again').click();
+
+  await waitForMap(page);
+});
+
 test('Mapbox’s tiles show with its logo and attribution', async ({ server, openApp }) => {
   const hostel = await createHostel(server);
   await addPlaces(hostel, TOWN_PLACES);
@@ -137,7 +154,6 @@ test('Mapbox’s tiles show with its logo and attribution', async ({ server, ope
 
   await expect(page.getByRole('link', { name: 'Mapbox logo' })).toHaveCSS('background-image', /svg/);
   await expect(page.getByRole('link', { name: '© OpenStreetMap' })).toBeVisible();
-  await page.screenshot({ path: '/tmp/logo.png' });
 });
 
 test.describe('on a server with no Mapbox token and no geocoder', () => {
@@ -160,7 +176,8 @@ test.describe('on a server with no Mapbox token and no geocoder', () => {
     await getField(page, 'Name').fill('Secret Bar');
     await getButton(page, 'Bar').click();
     await getButton(page, 'Add to map').click();
-    await expect(page.getByText('Choose a suggestion or set the pin')).toBeVisible();
+    await expect(page.getByText('Set a pin, so that guests can get directions')).toBeVisible();
+    await expect(getField(page, 'Address')).toBeFocused();
 
     await pastePin(page, 'https://www.google.com/maps/@38.7125,-9.141,17z');
     await getButton(page, 'Add to map').click();

@@ -1,10 +1,11 @@
 import Mapbox from '@rnmapbox/maps';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Location from 'expo-location';
-import { DeviceEventEmitter, Linking, Platform } from 'react-native';
+import { DeviceEventEmitter, Linking, Platform, View } from 'react-native';
 import Toast from 'react-native-simple-toast';
 import { chooseMarkerAnchor } from '../../app/services/mapGeometry';
 import { createClusterFinder } from '../../app/services/pinClusters';
+import { HOSTEL } from '../support/app/hostelFixture';
 import { GUEST, STAFF } from '../support/app/meFixtures';
 import { fillField, pressButton, renderApp } from '../support/app/renderApp';
 import { CITY_MUSEUM, generateCrowdedPlaces } from '../support/places';
@@ -172,12 +173,46 @@ test('moving a pin saves only its coordinates', async () => {
     `place-editor?placeId=${MUSEUM.id}`,
   );
   await pressButton('Move pin');
-  await waitFor(() => expect(screen.getAllByTestId('mapbox-view')).toHaveLength(2));
-  const [, pickerMapView] = screen.getAllByTestId('mapbox-view');
-  fireEvent.press(pickerMapView, PRESS_FEATURE);
+  await fireMapEvent('press', PRESS_FEATURE);
   await pressButton('Use this pin');
   await pressButton('Save');
   expect(api.findRequests(route)[0].body).toEqual({ lat: 38.7075, lng: -9.1385 });
+});
+
+describe('a form’s map preview', () => {
+  const FORM_PATH = `place-editor?placeId=${MUSEUM.id}`;
+
+  async function renderPreview({ top, place = MUSEUM }) {
+    View.prototype.measureInWindow.mockImplementation((callback) => callback(0, top, 300, 150));
+    await renderMap(STAFF, { 'GET /places': [place] }, FORM_PATH);
+    await fillField('Name', 'Town Museum');
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+  }
+
+  afterEach(() => View.prototype.measureInWindow.mockReset());
+
+  test('starts once it lies in the window', async () => {
+    await renderPreview({ top: 200 });
+    expect(await screen.findByTestId('mapbox-view')).toBeOnTheScreen();
+  });
+
+  test('does not start below the window', async () => {
+    await renderPreview({ top: 5000 });
+    expect(screen.getByTestId('map-preview')).toBeEmptyElement();
+  });
+
+  test('is omitted for a pin at the hostel', async () => {
+    await renderPreview({ top: 200, place: { ...MUSEUM, lat: HOSTEL.lat, lng: HOSTEL.lng } });
+    expect(screen.queryByTestId('map-preview')).toBeNull();
+  });
+
+  test('is removed when Mapbox fails to start, and the form keeps its text', async () => {
+    Mapbox.setAccessToken.mockRejectedValueOnce(new Error('Native module unavailable'));
+    await renderPreview({ top: 200 });
+    await act(() => jest.advanceTimersByTimeAsync(3000));
+    expect(screen.queryByTestId('map-preview')).toBeNull();
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Town Museum');
+  });
 });
 
 test('pressing clusters reaches each of 449 crowded places, and two at one spot', () => {

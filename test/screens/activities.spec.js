@@ -4,7 +4,6 @@ import { addActivity, createBoardFixture, signUpNewGuests } from '../support/act
 import { getActivityCard } from '../support/activitySteps.js';
 import { expect, getButton, getField, test } from '../support/browserTest.js';
 import { captureScreen } from '../support/captureScreen.js';
-import { waitForMap } from '../support/mapSteps.js';
 import { postPhoto } from '../support/photos.js';
 
 const LONG_TITLE = 'Sunrise hike to the old lighthouse, with a picnic breakfast and a swim after';
@@ -62,7 +61,7 @@ test('guest board and detail', async ({ server, openApp }) => {
   await captureScreen(page, 'activities-board');
 
   await getActivityCard(page, 'Harbour pub crawl').first().click();
-  await waitForMap(page);
+  await expect(page.getByRole('heading', { name: 'Meeting point' })).toBeVisible();
   await captureScreen(page, 'activities-detail');
 
   await getButton(page, 'Open photo 2 of 3').click();
@@ -76,7 +75,7 @@ test('guest in another zone, then offline', async ({ server, openApp }) => {
   await getButton(page, 'My activities').click();
   await expect(getActivityCard(page, LONG_TITLE)).toBeVisible();
   await getActivityCard(page, LONG_TITLE).click();
-  await waitForMap(page);
+  await expect(page.getByRole('heading', { name: 'Meeting point' })).toBeVisible();
   await captureScreen(page, 'activities-detail-long');
 
   await getButton(page, 'Back').click();
@@ -88,7 +87,6 @@ test('guest in another zone, then offline', async ({ server, openApp }) => {
 test('staff detail and its sheets', async ({ server, openApp }) => {
   const { staff, pubCrawl } = await createPopulatedBoard(server);
   const page = await openApp(staff, `activities/${pubCrawl.id}`);
-  await waitForMap(page);
   await scrollToTop(page.getByRole('heading', { name: 'Manage' }));
   await captureScreen(page, 'activities-detail-staff');
 
@@ -99,7 +97,6 @@ test('staff detail and its sheets', async ({ server, openApp }) => {
 test('editor for an existing activity', async ({ server, openApp }) => {
   const { staff, pubCrawl } = await createPopulatedBoard(server);
   const page = await openApp(staff, `activity-editor?activityId=${pubCrawl.id}`);
-  await waitForMap(page);
   await scrollToTop(page.getByRole('heading', { name: 'Details' }));
   await captureScreen(page, 'activities-editor-details');
   await scrollToTop(page.getByRole('heading', { name: 'Price and seats' }));

@@ -3,6 +3,7 @@ import { fileURLToPath } from 'node:url';
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import sharp from 'sharp';
+import { waitForMapRedraw } from './mapSteps.js';
 
 const OUTPUT_DIRECTORY = fileURLToPath(new URL('../../output/screens', import.meta.url));
 const GAP_PIXELS = 12;
@@ -40,6 +41,7 @@ export async function captureScreen(page, name) {
     await page.evaluate(() => document.fonts.ready);
     // Lists and the map lay out again over several frames after a resize.
     await page.waitForTimeout(200);
+    await waitForMapRedraw(page);
     const input = await sharp(await page.screenshot())
       .resize({ height: Math.min(height, SHEET_HEIGHT - top) })
       .toBuffer();

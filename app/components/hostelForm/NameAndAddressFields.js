@@ -21,6 +21,7 @@ export default function NameAndAddressFields({ form }) {
         addressName="address"
         latName="lat"
         lngName="lng"
+        isHostelAddress
         onPick={fillCity}
       />
       <TextField

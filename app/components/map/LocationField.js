@@ -2,6 +2,7 @@ import { formatCoordinates } from '@bunkside/rules/coordinates.js';
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/layout';
+import { useHostel } from '../../hooks/useHostel';
 import { useLocationField } from '../../hooks/useLocationField';
 import { useMapAvailability } from '../../hooks/useMapAvailability';
 import AppText from '../AppText';
@@ -13,13 +14,32 @@ import Row from '../Row';
 import LocationSuggestions from './LocationSuggestions';
 import MapPreview from './MapPreview';
 
-/** An address with suggestions, and its pin. `onPick` receives the geocoder result that the user selects. */
-export default function LocationField({ form, label, hint, addressName, latName, lngName, onPick }) {
+function describePin({ pin, searchText, isAtHostel }) {
+  if (!pin) return 'No pin yet';
+  if (isAtHostel) return searchText ? 'The pin is still at the hostel' : 'Pin at the hostel';
+  return searchText ? 'The pin hasn’t moved' : 'Pin set';
+}
+
+/**
+ * An address with suggestions, and its pin. `onPick` receives the geocoder result that the user selects.
+ * A pin at the hostel gets no map preview, unless the field edits the hostel's own address (`isHostelAddress`).
+ */
+export default function LocationField({
+  form,
+  label,
+  hint,
+  addressName,
+  latName,
+  lngName,
+  isHostelAddress,
+  onPick,
+}) {
   const location = useLocationField({ form, addressName, latName, lngName });
   const { pin, searchText } = location;
   const availability = useMapAvailability();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const pinStatus = searchText ? 'The pin hasn’t moved' : 'Pin set';
+  const { data: hostel } = useHostel();
+  const isAtHostel = !isHostelAddress && pin !== null && pin.lat === hostel?.lat && pin.lng === hostel?.lng;
 
   function handleSelectResult(result) {
     Keyboard.dismiss();
@@ -47,12 +67,12 @@ export default function LocationField({ form, label, hint, addressName, latName,
           onSelectCoordinates={location.setPin}
         />
       )}
-      <FieldFrame error={location.hasPinError && 'Choose a suggestion or set the pin'}>
-        {pin && <MapPreview {...pin} />}
+      <FieldFrame error={location.hasPinError && 'Set a pin, so that guests can get directions'}>
+        {pin && !isAtHostel && <MapPreview {...pin} />}
         <Row>
           <View style={styles.status}>
             <AppText variant="small" weight="medium">
-              {pin ? pinStatus : 'No pin yet'}
+              {describePin({ pin, searchText, isAtHostel })}
             </AppText>
             <AppText variant="caption" color="muted">
               {pin ? formatCoordinates(pin) : 'Directions lead to the pin'}

@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { createThemedStyles, useTheme } from '../../hooks/useTheme';
+import MapErrorBoundary from './MapErrorBoundary';
 
 // Both renderers also report errors, such as one missing tile, beside a successful load.
 const FAILURE_DELAYS_MS = { loading: 30_000, erroring: 3000 };
@@ -50,18 +51,20 @@ export default function MapCanvas({
   const MapRenderer = rendererModule?.default;
   return (
     <View testID="map" aria-busy={loadState !== 'loaded'} style={[styles.canvas, style]}>
-      {!MapRenderer && <ActivityIndicator aria-label="Loading the map" color={colors.primary} />}
+      {loadState !== 'loaded' && <ActivityIndicator aria-label="Loading the map" color={colors.primary} />}
       {MapRenderer && (
-        <MapRenderer
-          accessToken={config.accessToken}
-          themeConfig={config[scheme]}
-          isInteractive={isInteractive}
-          bottomInset={bottomInset}
-          onLoad={() => setLoadState('loaded')}
-          onError={() => setLoadState((state) => (state === 'loaded' ? state : 'erroring'))}
-          onViewportChange={handleViewportChange}
-          {...rendererProps}
-        />
+        <MapErrorBoundary onFailure={reportFailure}>
+          <MapRenderer
+            accessToken={config.accessToken}
+            themeConfig={config[scheme]}
+            isInteractive={isInteractive}
+            bottomInset={bottomInset}
+            onLoad={() => setLoadState('loaded')}
+            onError={() => setLoadState((state) => (state === 'loaded' ? state : 'erroring'))}
+            onViewportChange={handleViewportChange}
+            {...rendererProps}
+          />
+        </MapErrorBoundary>
       )}
     </View>
   );

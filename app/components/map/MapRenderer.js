@@ -1,5 +1,5 @@
 import Mapbox from '@rnmapbox/maps';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { SPACING } from '../../constants/layout';
@@ -35,8 +35,12 @@ async function configureMapbox(accessToken) {
 /** Draws MapCanvas on phones. */
 export default function MapRenderer({ accessToken, ...mapProps }) {
   const [isConfigured, setIsConfigured] = useState(false);
+  const reportError = useEffectEvent(() => mapProps.onError());
   useEffect(() => {
-    configureMapbox(accessToken).then(() => setIsConfigured(true));
+    configureMapbox(accessToken).then(
+      () => setIsConfigured(true),
+      () => reportError(),
+    );
   }, [accessToken]);
   return isConfigured ? <MapboxView {...mapProps} /> : null;
 }

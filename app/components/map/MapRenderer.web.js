@@ -1,38 +1,46 @@
 import { Marker } from 'maplibre-gl';
-import { Suspense, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { createPortal } from 'react-dom';
-import { createMap, LOGO_STYLE_SHEET_URL, moveCamera, STYLE_SHEET_URL } from '../../services/maplibre';
+import { createMap, loadVendorFiles, moveCamera } from '../../services/maplibre';
 
-/** Draws MapCanvas in browsers. React suspends until the style sheet has loaded. */
+/** Draws MapCanvas in browsers. */
 export default function MapRenderer(props) {
+  const [styleSheetText, setStyleSheetText] = useState(null);
+  const reportError = useEffectEvent(() => props.onError());
+  useEffect(() => {
+    loadVendorFiles().then(setStyleSheetText, () => reportError());
+  }, []);
+
+  if (!styleSheetText) return null;
   return (
-    <Suspense>
-      <link rel="stylesheet" href={STYLE_SHEET_URL} precedence="default" />
+    <>
+      {/* React inserts one element per `href`, however many maps render it. */}
+      <style href="map" precedence="default">
+        {styleSheetText + ATTRIBUTION_CSS}
+      </style>
       <MapLibreView {...props} />
       {props.themeConfig.mapboxStyleUrl && <MapboxLogo bottomInset={props.bottomInset} />}
-    </Suspense>
+    </>
   );
 }
 
 function MapboxLogo({ bottomInset }) {
   return (
-    <>
-      <link rel="stylesheet" href={LOGO_STYLE_SHEET_URL} precedence="default" />
-      <a
-        className="mapboxgl-ctrl-logo"
-        aria-label="Mapbox logo"
-        href="https://www.mapbox.com/"
-        target="_blank"
-        rel="noreferrer"
-        style={{ position: 'absolute', left: 8, bottom: bottomInset + 6 }}
-      />
-    </>
+    <a
+      className="mapboxgl-ctrl-logo"
+      aria-label="Mapbox logo"
+      href="https://www.mapbox.com/"
+      target="_blank"
+      rel="noreferrer"
+      style={{ position: 'absolute', left: 8, bottom: bottomInset + 6 }}
+    />
   );
 }
 
 function MapLibreView({ themeConfig: { style }, camera, markers, isInteractive, bottomInset, ...handlers }) {
   const containerRef = useRef(null);
   const [map, setMap] = useState(null);
+  const [drawnStyle, setDrawnStyle] = useState(null);
   const callHandler = useEffectEvent((name, payload) => handlers[name]?.(payload));
   const [initialOptions] = useState({ camera, isInteractive });
 
@@ -44,7 +52,7 @@ function MapLibreView({ themeConfig: { style }, camera, markers, isInteractive, 
     return () => createdMap?.remove();
   }, [initialOptions]);
   useEffect(() => {
-    map?.setStyle(style);
+    map?.setStyle(style).once('idle', () => setDrawnStyle(style));
   }, [map, style]);
   useEffect(() => {
     if (map) moveCamera(map, camera);
@@ -52,9 +60,9 @@ function MapLibreView({ themeConfig: { style }, camera, markers, isInteractive, 
 
   return (
     <>
-      <style>{ATTRIBUTION_CSS}</style>
       <div
         ref={containerRef}
+        aria-busy={drawnStyle !== style}
         style={{ position: 'absolute', inset: 0, '--bottom-inset': `${bottomInset}px` }}
       />
       {map &&
@@ -78,4 +86,14 @@ function MapLibreMarker({ map, lat, lng, element, anchor = 'center', isRaised })
   return createPortal(element, marker.getElement());
 }
 
-const ATTRIBUTION_CSS = '.maplibregl-map .maplibregl-ctrl-bottom-right { bottom: var(--bottom-inset); }';
+// The width limit keeps the attribution clear of MapboxLogo.
+const ATTRIBUTION_CSS = `
+  .maplibregl-map .maplibregl-ctrl-bottom-right {
+    bottom: var(--bottom-inset);
+    max-width: calc(100% - 96px);
+    font-size: 11px;
+    line-height: 14px;
+    text-align: right;
+  }
+  .maplibregl-ctrl-attrib a { white-space: nowrap; }
+`;
