@@ -4,7 +4,7 @@ import { createPasswordAttemptField } from './guestPassword.js';
 import { addDays } from './time.js';
 
 export const DEFAULT_STAY_DAYS = 14;
-const MAX_GUEST_NIGHTS = 30;
+export const MAX_GUEST_NIGHTS = 30;
 const ACCESS_DAYS_AFTER_DEPARTURE = 2;
 
 export const departureDateSchema = createSchema({

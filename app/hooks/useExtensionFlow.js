@@ -6,6 +6,9 @@ import { selectPreferences, setPreferences } from '../store/preferencesSlice';
 import { useAction } from './useAction';
 import { useOpenHostelLink } from './useOpenHostelLink';
 
+// Longer than a double tap, whose second tap would otherwise answer the question that replaces the button.
+const WEB_QUESTION_DELAY_MS = 800;
+
 /**
  * Opens the reservation link. Once the guest is back, `proposedDate` holds the departure date to ask about,
  * until `dismissQuestion` is called, `departureDate` changes or the proposed date passes.
@@ -33,6 +36,8 @@ export function useExtensionFlow({ reservationUrl, departureDate, today }) {
 
     // iOS resolves when the browser closes. Android resolves when it opens, and AppState reports the return.
     // A desktop pop-up reports no return at all, so the web shows the question behind it.
+    if (isOpened && Platform.OS === 'web')
+      await new Promise((resolve) => setTimeout(resolve, WEB_QUESTION_DELAY_MS));
     const isAwaitingAppState = isOpened && Platform.OS === 'android';
     if (!isAwaitingAppState) setIsBrowserOpen(false);
   });

@@ -1,9 +1,8 @@
 import { getDatePart } from '@bunkside/rules/time.js';
-import { useWindowDimensions } from 'react-native';
-import ContactSection from '../components/info/ContactSection';
+import ContactCard from '../components/info/ContactCard';
 import EssentialsCard from '../components/info/EssentialsCard';
 import GuideSection from '../components/info/GuideSection';
-import InfoBackdrop from '../components/info/InfoBackdrop';
+import InfoBackdrop, { useBackdropHeight } from '../components/info/InfoBackdrop';
 import NextActivitySection from '../components/info/NextActivitySection';
 import ReservationSummaryCard from '../components/info/ReservationSummaryCard';
 import SetupCard from '../components/info/SetupCard';
@@ -16,18 +15,13 @@ import { useHostelNow } from '../hooks/useHostelNow';
 import { useMe } from '../hooks/useMe';
 import { useSession } from '../hooks/useSession';
 
-const MAX_BACKDROP_HEIGHT = 96;
-// The window height that the header, the stay card and the tab bar need. The backdrop gets the remainder.
-const RESERVED_HEIGHT = 600;
-
 export default function InfoScreen({ navigation }) {
   const { isStaff, isOwner } = useSession();
   const hostelQuery = useHostel();
   const meQuery = useMe();
   const now = useHostelNow();
   const today = getDatePart(now);
-  const spareHeight = Math.max(0, useWindowDimensions().height - RESERVED_HEIGHT);
-  const backdropHeight = Math.min(spareHeight, MAX_BACKDROP_HEIGHT);
+  const backdropHeight = useBackdropHeight();
   const { name = 'Info', city, coverPhotoUrl } = hostelQuery.data ?? {};
   const editAction = {
     icon: 'pencil-outline',
@@ -55,8 +49,8 @@ export default function InfoScreen({ navigation }) {
                 {(stay) => <StayCard hostel={hostel} stay={stay} today={today} />}
               </QueryState>
             )}
+            <ContactCard hostel={hostel} />
             <EssentialsCard hostel={hostel} />
-            <ContactSection hostel={hostel} />
             <NextActivitySection now={now} />
             <GuideSection sections={hostel.guideSections} />
           </>

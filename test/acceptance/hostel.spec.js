@@ -46,9 +46,12 @@ test('a guest extends two nights from 31 December and keeps access', async ({ se
   await expect(page.getByText('Last day here')).toBeVisible();
 });
 
-test('the extension question survives a reload', async ({ server, openApp }) => {
+test('the extension question survives a double tap and a reload', async ({ server, openApp }) => {
   const page = await openApp(await createGuest(server, await createHostel(server)));
-  await openPopup(page, getButton(page, 'Extend your stay'));
+  await page.context().route(/^https:/, (route) => route.fulfill({ body: 'External page' }));
+  await getButton(page, 'Extend your stay').dblclick();
+  await expect(page.getByText('Did you extend your stay?')).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
   await expect
     .poll(() => page.evaluate(() => localStorage.getItem('bunkside.cache.preferences') ?? ''))
     .toContain('proposedDate');

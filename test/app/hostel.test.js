@@ -84,6 +84,14 @@ describe('Extend your stay', () => {
     expect(await screen.findByLabelText('Hostel password')).toBeOnTheScreen();
   });
 
+  test('refers a date more than 30 nights away to reception', async () => {
+    await renderApp({ me: { ...GUEST, departureDate: '2027-08-07' } });
+    const closeBrowser = mockBrowserSession();
+    await pressButton('Extend your stay');
+    await act(async () => closeBrowser());
+    expect(screen.getByText(/ask reception to set your new date/)).toBeOnTheScreen();
+  });
+
   test('asks nothing when the device has no browser', async () => {
     await renderApp({ me: GUEST });
     WebBrowser.openBrowserAsync.mockRejectedValueOnce(new Error('No matching browser activity found'));

@@ -54,7 +54,7 @@ test('Info for a guest', async ({ server, openApp }) => {
   await expect(page.getByText('Did you extend your stay?')).toBeVisible();
   await captureScreen(page, 'info-extension-question');
 
-  await scrollToTop(page.getByText('Find us'));
+  await scrollToTop(getButton(page, 'Directions'));
   await captureScreen(page, 'info-contacts-and-guide');
 });
 

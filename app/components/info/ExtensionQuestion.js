@@ -1,3 +1,4 @@
+import { getMaxDepartureDate } from '@bunkside/rules/stays.js';
 import { formatDate } from '@bunkside/rules/time.js';
 import { useState } from 'react';
 import { hostelApi } from '../../services/api/hostelApi';
@@ -7,7 +8,8 @@ import Button from '../Button';
 import DepartureSheet from '../Modal/DepartureSheet';
 import CardPart from './CardPart';
 
-export default function ExtensionQuestion({ proposedDate, onAnswered }) {
+/** Offers to confirm `proposedDate`, or refers to reception when only staff may set a date that late. */
+export default function ExtensionQuestion({ proposedDate, today, onAnswered }) {
   const [extendStay] = hostelApi.useExtendStayMutation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
@@ -17,6 +19,16 @@ export default function ExtensionQuestion({ proposedDate, onAnswered }) {
     onAnswered();
   }
 
+  if (proposedDate > getMaxDepartureDate(today)) {
+    return (
+      <CardPart title="Did you extend your stay?">
+        <AppText variant="small" color="muted">
+          For a stay this long, ask reception to set your new date.
+        </AppText>
+        <Button label="Got it" variant="secondary" compact onPress={onAnswered} />
+      </CardPart>
+    );
+  }
   return (
     <CardPart title="Did you extend your stay?">
       <AppText variant="small" color="muted">

@@ -1,5 +1,6 @@
 import { Image } from 'expo-image';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import skylineSource from '../../assets/skyline.svg';
 import { HEADER_OVERLAP, SPACING } from '../../constants/layout';
 import { useTheme } from '../../hooks/useTheme';
@@ -8,6 +9,14 @@ import Photo from '../Photo';
 
 const SKYLINE_ASPECT_RATIO = 1120 / 128;
 const BOTTOM_POINT = { x: 0, y: 1 };
+
+/** Returns less height on shorter screens, which keeps the stay card and the contacts in the first view. */
+export function useBackdropHeight() {
+  const insets = useSafeAreaInsets();
+  const safeHeight = useWindowDimensions().height - insets.top - insets.bottom;
+  if (safeHeight >= 820) return 96;
+  return safeHeight >= 640 ? 40 : 0;
+}
 
 /** Fills the header with the cover photo, or else a drawn street. `height` is the header's `extraHeight`. */
 export default function InfoBackdrop({ photoUrl, height }) {

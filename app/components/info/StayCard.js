@@ -22,7 +22,7 @@ export default function StayCard({ hostel, stay, today }) {
     <Card>
       <StaySummary departureDate={departureDate} progress={progress} />
       {proposedDate ? (
-        <ExtensionQuestion proposedDate={proposedDate} onAnswered={dismissQuestion} />
+        <ExtensionQuestion proposedDate={proposedDate} today={today} onAnswered={dismissQuestion} />
       ) : (
         <>
           <ExtensionControls
