@@ -91,8 +91,8 @@ const ATTRIBUTION_CSS = `
   .maplibregl-map .maplibregl-ctrl-bottom-right {
     bottom: var(--bottom-inset);
     max-width: calc(100% - 96px);
-    font-size: 11px;
-    line-height: 14px;
+    font-size: 10px;
+    line-height: 13px;
     text-align: right;
   }
   .maplibregl-ctrl-attrib a { white-space: nowrap; }
