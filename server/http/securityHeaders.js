@@ -40,6 +40,8 @@ export async function registerSecurityHeaders(server, { settings }) {
   server.addHook('onRequest', (request, reply, done) => {
     // Lets the app tell our answers from those of a Wi-Fi login page or a failing proxy.
     reply.header('X-Bunkside', '1');
+    // A device's HTTP cache would keep personal data after sign-out. Static files and photos override this.
+    reply.header('Cache-Control', 'no-store');
     setSecurityHeaders(request.raw, reply.raw, done);
   });
 }

@@ -104,6 +104,12 @@ test('responses carry the security headers', async () => {
   assert.equal(headers.get('x-content-type-options'), 'nosniff');
 });
 
+test('API responses may not be cached', async () => {
+  const { headers } = await (await createHostel(deployment)).owner.get('/guests');
+
+  assert.equal(headers.get('cache-control'), 'no-store');
+});
+
 test('the log holds no token, password, email, search or message text', async () => {
   const { ana, owner } = await createChatRoom(deployment);
   await ana.chat.sendMessage('private-message');
