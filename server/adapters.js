@@ -1,4 +1,4 @@
-import { createPool } from './database/pool.js';
+import { createPoolWithTimeouts } from './database/pool.js';
 import { createPhotonGeocoder } from './geocoding/photonGeocoder.js';
 import { createSmtpMailer } from './mail/smtpMailer.js';
 import { createDiskPhotoStore } from './photos/diskPhotoStore.js';
@@ -7,7 +7,7 @@ import { createMapboxConfig } from './places/mapboxConfig.js';
 /** Creates the production implementation of everything that the server depends on. */
 export function createAdapters(settings) {
   return {
-    pool: createPool(settings.databaseUrl),
+    pool: createPoolWithTimeouts(settings.databaseUrl),
     clock: { now: () => new Date() },
     mailer: createSmtpMailer(settings),
     photoStore: createDiskPhotoStore(settings.photoDirectory),

@@ -1,8 +1,7 @@
 import { isUuid } from '@bunkside/rules/fields.js';
 import { foldText } from '@bunkside/rules/text.js';
-import { createConnectionError } from './database/migrate.js';
-import { createPool } from './database/pool.js';
 import { queryRows } from './database/queries.js';
+import { runWithTemporaryPool } from './database/temporaryPool.js';
 import { exitWithError, StartupError } from './StartupError.js';
 
 const USAGE = `Usage: npm run operator -- <command>
@@ -43,12 +42,7 @@ async function runOperatorCommand([commandName, ...words], databaseUrl) {
   const argument = words.join(' ');
   if (!runCommand || !argument || !databaseUrl) throw new StartupError(USAGE);
 
-  const pool = createPool(databaseUrl);
-  await pool.query('SELECT 1').catch((error) => {
-    throw createConnectionError(error);
-  });
-  const hostels = await runCommand(pool, argument);
-  await pool.end();
+  const hostels = await runWithTemporaryPool(databaseUrl, (pool) => runCommand(pool, argument));
   if (hostels.length === 0) throw new StartupError(`No hostel matches "${argument}".`);
   console.log(hostels.map(formatHostel).join('\n'));
 }

@@ -6,17 +6,17 @@ import { StartupError } from './StartupError.js';
 /** Migrates the database, listens and starts the job worker. `stop` drains both and closes the pool. */
 export async function startServer(dependencies) {
   const { pool, settings } = dependencies;
-  await migrateDatabase(pool);
+  await migrateDatabase(settings.databaseUrl);
   const { server, context } = await buildServer(dependencies);
   const url = await server.listen({ host: settings.host, port: settings.port }).catch((error) => {
     throw new StartupError(`Cannot listen on HOST=${settings.host} PORT=${settings.port} (${error.code}).`);
   });
-  const worker = await startWorker(context);
+  const stopWorker = await startWorker(context);
 
   async function stop() {
     // close() ends only idle connections. A busy one would otherwise stay open for the keep-alive time.
     server.server.keepAliveTimeout = 1;
-    await Promise.all([server.close(), worker.stop()]);
+    await Promise.all([server.close(), stopWorker()]);
     await pool.end();
   }
   return { url, context, routes: server.registeredRoutes, stop };

@@ -2,14 +2,14 @@ import { fileURLToPath } from 'node:url';
 import { Logger, runMigrations as migrateJobQueue } from 'graphile-worker';
 import { runner as runMigrations } from 'node-pg-migrate';
 import { StartupError } from '../StartupError.js';
+import { runWithTemporaryPool } from './temporaryPool.js';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.url));
 
-/** Applies pending migrations. An advisory lock serializes processes that start together. */
-export async function migrateDatabase(pool) {
-  const client = await pool.connect().catch((error) => {
-    throw createConnectionError(error);
-  });
+function ignoreLogLine() {}
+
+async function applyMigrations(pool) {
+  const client = await pool.connect();
   try {
     await client.query("SELECT pg_advisory_lock(hashtext('bunkside_migrations'))");
     await runMigrations({
@@ -19,18 +19,26 @@ export async function migrateDatabase(pool) {
       migrationsTable: 'migrations',
       singleTransaction: true,
       noLock: true,
-      log: () => {},
+      log: ignoreLogLine,
     });
-    await migrateJobQueue({ pgPool: pool, logger: new Logger(() => () => {}) });
+    await migrateJobQueue({ pgPool: pool, logger: new Logger(() => ignoreLogLine) });
   } finally {
     // Closing the connection releases the lock.
     client.release(true);
   }
 }
 
-export function createConnectionError(cause) {
-  return new StartupError(
-    `Cannot connect to PostgreSQL (${cause.message || cause.code}). ` +
-      'Start it, or set DATABASE_URL to its address, such as postgres://user:password@localhost:5432/bunkside.',
-  );
+/** Applies pending migrations. An advisory lock serializes processes that start together. */
+export async function migrateDatabase(databaseUrl) {
+  try {
+    await runWithTemporaryPool(databaseUrl, applyMigrations);
+  } catch (error) {
+    if (error instanceof StartupError) throw error;
+    // node-pg-migrate appends a stack trace to some messages.
+    const [reason] = error.message.split('\n');
+    throw new StartupError(
+      `Cannot migrate the database (${reason}). ` +
+        'The role in DATABASE_URL must own the database, and PostgreSQL must have the pg_trgm extension.',
+    );
+  }
 }

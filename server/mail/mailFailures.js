@@ -1,5 +1,5 @@
 import { MAX_MAILS_PER_DAY } from '@bunkside/rules/limits.js';
-import { isPermanentMailError } from '../mail/smtpMailer.js';
+import { isPermanentMailError } from './smtpMailer.js';
 
 export const FAILURE_MESSAGES = {
   rejected: 'The mail server refused this address. Check the spelling.',

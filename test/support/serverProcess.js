@@ -4,7 +4,7 @@ import { openSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import getPort from 'get-port';
-import { createAdapters } from '../../server/adapters.js';
+import { createPool } from '../../server/database/pool.js';
 import { createTokenService } from '../../server/sessions/tokens.js';
 import { readSettings } from '../../server/settings.js';
 import { createEnvironment } from './environment.js';
@@ -25,7 +25,8 @@ async function isHealthy(url) {
 export async function createDeployment() {
   const environment = await createEnvironment();
   const settings = readSettings(environment.variables);
-  const { pool, clock } = createAdapters(settings);
+  const pool = createPool(settings.databaseUrl);
+  const clock = { now: () => new Date() };
   const processes = [];
 
   async function startProcess({

@@ -1,13 +1,20 @@
 import assert from 'node:assert/strict';
 import { spawnSync } from 'node:child_process';
 import { afterEach, beforeEach, test } from 'node:test';
+import { MINUTE_MS } from '@bunkside/rules/time.js';
 import { runAdminQuery } from '../../../dev/localDatabase.js';
 import { postNotice } from '../../../server/chat/notices.js';
+import { unlockStaleJobs } from '../../../server/jobs/queue.js';
+import { enqueueMail } from '../../../server/mail/mailQueue.js';
 import { connectChat } from '../../support/chatClient.js';
 import { createChatRoom } from '../../support/chatRoom.js';
 import { createActivity, createGuest, createHostel } from '../../support/factories.js';
 import { createDeployment } from '../../support/serverProcess.js';
 import { waitUntil } from '../../support/waitUntil.js';
+
+const TERMINATE_OTHER_CONNECTIONS = `
+  SELECT pg_terminate_backend(pid, $1) FROM pg_stat_activity
+   WHERE datname = current_database() AND backend_type = 'client backend' AND pid <> pg_backend_pid()`;
 
 let deployment;
 let serverProcess;
@@ -19,23 +26,37 @@ beforeEach(async () => {
 afterEach(() => deployment.destroy());
 
 /** Cuts and refuses the server's database connections while `callback` runs with the only one left. */
-async function runDuringOutage(callback) {
-  const client = await deployment.pool.connect();
+async function runDuringOutage(callback, remainingClient) {
+  const client = remainingClient ?? (await deployment.pool.connect());
   await runAdminQuery(`ALTER DATABASE ${deployment.databaseName} ALLOW_CONNECTIONS false`);
   try {
-    await client.query(
-      `SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity
-        WHERE datname = current_database() AND backend_type = 'client backend' AND pid <> pg_backend_pid()`,
-    );
+    // The first query signals every connection at once. The second waits until they have ended.
+    await client.query(TERMINATE_OTHER_CONNECTIONS, [0]);
+    await client.query(TERMINATE_OTHER_CONNECTIONS, [5000]);
     await callback(client);
   } finally {
-    client.release();
+    client.release(true);
     await runAdminQuery(`ALTER DATABASE ${deployment.databaseName} ALLOW_CONNECTIONS true`);
   }
 }
 
 async function hasRows(text) {
   return (await deployment.pool.query(text)).rowCount > 0;
+}
+
+function waitForBlockedQuery() {
+  return waitUntil(() =>
+    hasRows("SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'"),
+  );
+}
+
+/** Starts a mail job that waits for a table lock. Resolves with the client that holds the lock. */
+async function startBlockedJob(to) {
+  const lockHolder = await deployment.pool.connect();
+  await lockHolder.query('BEGIN; LOCK rate_limits');
+  await enqueueMail(deployment.pool, { to, subject: 'Blocked', content: { heading: 'Blocked' } });
+  await waitForBlockedQuery();
+  return lockHolder;
 }
 
 test('requests answer 503 during a database outage, and 200 after it', async () => {
@@ -79,6 +100,41 @@ test('the mail queue resumes after a database outage', async () => {
   assert.match((await deployment.mailbox.waitForMessage(owner.row.email)).subject, /password/i);
 });
 
+test('the server and the mail queue survive an outage that interrupts a job', async () => {
+  const { owner } = await createHostel(deployment);
+  const lockHolder = await startBlockedJob('other@hostel.example');
+  const hasRunnerStopped = async () => (await serverProcess.readLog()).includes('job runner stopped');
+
+  await runDuringOutage(() => waitUntil(hasRunnerStopped), lockHolder);
+  await owner.post('/staff/forgot-password', { email: owner.row.email });
+
+  assert.match((await deployment.mailbox.waitForMessage(owner.row.email)).subject, /password/i);
+});
+
+test('a job that a killed process had locked runs in another process', async () => {
+  const lockHolder = await startBlockedJob('owner@hostel.example');
+  await serverProcess.kill('SIGKILL');
+  lockHolder.release(true);
+  await deployment.startProcess();
+
+  await unlockStaleJobs({
+    pool: deployment.pool,
+    clock: { now: () => new Date(Date.now() + 3 * MINUTE_MS) },
+  });
+
+  assert.equal((await deployment.mailbox.waitForMessage('owner@hostel.example')).subject, 'Blocked');
+});
+
+test('a job that has just started stays locked', async () => {
+  const lockHolder = await startBlockedJob('owner@hostel.example');
+
+  await unlockStaleJobs(deployment);
+
+  const isLocked = await hasRows('SELECT FROM graphile_worker.jobs WHERE locked_at IS NOT NULL');
+  lockHolder.release(true);
+  assert.ok(isLocked);
+});
+
 test('a queued mail survives a restart', async () => {
   const { owner } = await createHostel(deployment);
   deployment.mailbox.isAvailable = false;
@@ -98,12 +154,12 @@ test('SIGTERM finishes the request in progress and exits with 0', async () => {
   const lockHolder = await deployment.pool.connect();
   await lockHolder.query('BEGIN; SELECT FROM activities FOR UPDATE');
   const response = ana.post(`/activities/${activity.id}/signup`);
-  await waitUntil(() =>
-    hasRows("SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'"),
-  );
+  await waitForBlockedQuery();
 
   const exitCode = serverProcess.kill('SIGTERM');
   const closeCode = await ana.chat.closed;
+  // npm forwards a signal that its process group has also received, so the server gets it twice.
+  serverProcess.child.kill('SIGTERM');
   lockHolder.release(true);
 
   assert.deepEqual([closeCode, (await response).status, await exitCode], [1012, 201, 0]);
