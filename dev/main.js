@@ -1,20 +1,21 @@
 import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import { MailDev } from 'maildev';
 import { createAdapters } from '../server/adapters.js';
 import { readSettings } from '../server/settings.js';
 import { startServer } from '../server/startServer.js';
 import { exitWithError } from '../server/StartupError.js';
+import { waitForStopSignal } from '../server/stopSignal.js';
 import { ensureDatabase } from './localDatabase.js';
+import { readFreePorts } from './ports.js';
 import { RECEPTIONIST, RIVER_HOUSE, STAFF_PASSWORD } from './seed/hostels.js';
 import { seedDatabase } from './seed/seedDatabase.js';
 import { createTownGeocoder } from './town/geocoder.js';
 import { createTownMapConfig } from './town/mapConfig.js';
 
-const { HOST = 'localhost', PORT = '3000' } = process.env;
-const EXPO_PORT = '8081';
-const SMTP_PORT = 1025;
-const MAILBOX_PORT = 1080;
+const { HOST = 'localhost' } = process.env;
+const { PORT, APP_PORT, MAILBOX_PORT, SMTP_PORT } = await readFreePorts(process.env).catch(exitWithError);
 
 function resolvePath(relativePath) {
   return fileURLToPath(new URL(relativePath, import.meta.url));
@@ -23,7 +24,7 @@ function resolvePath(relativePath) {
 function startExpo() {
   return spawn(
     process.execPath,
-    [fileURLToPath(import.meta.resolve('expo/bin/cli')), 'start', '--web', '--port', EXPO_PORT],
+    [fileURLToPath(import.meta.resolve('expo/bin/cli')), 'start', '--web', '--port', String(APP_PORT)],
     {
       cwd: resolvePath('../app'),
       stdio: ['ignore', 'inherit', 'inherit'],
@@ -41,13 +42,15 @@ function startExpo() {
 
 function printAddressesAndLogins() {
   console.log(`
-  App      http://${HOST}:${EXPO_PORT}/app/
+  App      http://${HOST}:${APP_PORT}/app/
   API      http://${HOST}:${PORT}
   Mailbox  http://127.0.0.1:${MAILBOX_PORT}
 
   Guest    hostel "${RIVER_HOUSE.details.name}", password ${RIVER_HOUSE.details.password}
   Owner    ${RIVER_HOUSE.owner.email}, password ${STAFF_PASSWORD}
   Staff    ${RECEPTIONIST.email}, password ${STAFF_PASSWORD}
+
+  The first page load is slow, because Expo bundles the app. Ctrl-C stops everything.
 `);
 }
 
@@ -55,12 +58,12 @@ async function startDevelopment() {
   const settings = readSettings({
     DATABASE_URL: await ensureDatabase('bunkside_dev'),
     JWT_SECRET: 'development-only-secret-for-bunkside',
-    PUBLIC_URL: `http://${HOST}:${EXPO_PORT}`,
+    PUBLIC_URL: `http://${HOST}:${APP_PORT}`,
     SMTP_URL: `smtp://127.0.0.1:${SMTP_PORT}`,
     MAIL_FROM: 'Bunkside <mail@bunkside.example>',
     PHOTO_DIR: resolvePath('.data/photos'),
     HOST,
-    PORT,
+    PORT: String(PORT),
   });
   const mailbox = new MailDev({
     smtp: SMTP_PORT,
@@ -81,11 +84,11 @@ async function startDevelopment() {
   printAddressesAndLogins();
 
   const expo = startExpo();
-  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => expo.kill());
-  expo.on('exit', async (exitCode) => {
-    await Promise.all([server.stop(), mailbox.stop()]);
-    process.exit(exitCode);
-  });
+  // Also runs after a crash, which would otherwise leave Expo holding its port.
+  process.on('exit', () => expo.kill());
+  await Promise.race([waitForStopSignal(), once(expo, 'exit')]);
+  await Promise.all([server.stop(), mailbox.stop()]);
+  process.exit(expo.exitCode ?? 0);
 }
 
 startDevelopment().catch(exitWithError);
