@@ -10,13 +10,18 @@ export function isGuestPasswordOld(ageMs) {
   return ageMs >= OLD_PASSWORD_AGE_MS;
 }
 
+/** iOS's smart punctuation changes quotes and "--" in the owner's visible field, but not in a guest's masked one. */
+function normalizePassword(text) {
+  return text.normalize('NFKC').replace(/[‘’‚]/g, "'").replace(/[“”„]/g, '"').replace(/—/g, '--').trim();
+}
+
 /** A password that is checked against the stored hash. It has no length rule: a wrong length is a wrong guess. */
 export function createPasswordAttemptField({ required = false } = {}) {
   return createField({
     isValid: (value) => typeof value === 'string',
     invalidMessage: 'The password must be text',
     requiredMessage: required && 'Password is required',
-    parseText: (text) => text.normalize('NFKC').trim(),
+    parseText: normalizePassword,
   });
 }
 

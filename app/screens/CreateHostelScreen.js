@@ -1,8 +1,6 @@
-import { MAX_GUEST_PASSWORD_LENGTH, MIN_GUEST_PASSWORD_LENGTH } from '@bunkside/rules/guestPassword.js';
 import { newHostelSchema } from '@bunkside/rules/hostels.js';
-import { useDispatch } from 'react-redux';
+import NewGuestPasswordField from '../components/access/NewGuestPasswordField';
 import Button from '../components/Button';
-import TextField from '../components/form/TextField';
 import ContactFields from '../components/hostelForm/ContactFields';
 import FormSection from '../components/hostelForm/FormSection';
 import NameAndAddressFields from '../components/hostelForm/NameAndAddressFields';
@@ -13,8 +11,8 @@ import Section from '../components/Section';
 import AccountRows from '../components/staff/AccountRows';
 import InviteCodeRow from '../components/staff/InviteCodeRow';
 import { useAppForm } from '../hooks/useAppForm';
+import { useSessionMutation } from '../hooks/useSessionMutation';
 import { hostelApi } from '../services/api/hostelApi';
-import { startSession } from '../store/sessionSlice';
 
 const DEFAULT_VALUES = {
   name: '',
@@ -32,15 +30,10 @@ const DEFAULT_VALUES = {
 };
 
 export default function CreateHostelScreen() {
-  const dispatch = useDispatch();
-  const [createHostel] = hostelApi.useCreateHostelMutation();
   const form = useAppForm({
     schema: newHostelSchema,
     defaultValues: DEFAULT_VALUES,
-    async onSubmit(values) {
-      const { token } = await createHostel(values).unwrap();
-      dispatch(startSession({ token }));
-    },
+    onSubmit: useSessionMutation(hostelApi.endpoints.createHostel),
   });
 
   return (
@@ -56,15 +49,7 @@ export default function CreateHostelScreen() {
         <RegionFields form={form} />
       </FormSection>
       <FormSection title="For your guests">
-        <TextField
-          form={form}
-          name="password"
-          label="Guest password"
-          hint={`You give it to guests at check-in. ${MIN_GUEST_PASSWORD_LENGTH} to ${MAX_GUEST_PASSWORD_LENGTH} characters.`}
-          icon="key-outline"
-          type="verbatim"
-          autoComplete="off"
-        />
+        <NewGuestPasswordField form={form} label="Guest password" />
         <ReservationLinkField form={form} hint="Your booking page. Guests open it to extend their stay." />
       </FormSection>
       <FormSection title="Contacts (optional)">

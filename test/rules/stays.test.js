@@ -51,3 +51,7 @@ test('a guest password has 6 to 32 code points', () => {
   const passwords = [5, 6, 32, 33].map((length) => '🌊'.repeat(length));
   assert.deepEqual(passwords.map(isValid), [false, true, true, false]);
 });
+
+test('smart punctuation in a guest password becomes the characters that were typed', () => {
+  assert.equal(createGuestPasswordField().cast('“Joe’s”—inn'), `"Joe's"--inn`);
+});

@@ -1,12 +1,8 @@
-import {
-  guestPasswordChangeSchema,
-  MAX_GUEST_PASSWORD_LENGTH,
-  MIN_GUEST_PASSWORD_LENGTH,
-} from '@bunkside/rules/guestPassword.js';
+import { guestPasswordChangeSchema } from '@bunkside/rules/guestPassword.js';
 import { useAppForm } from '../../hooks/useAppForm';
 import { accessApi } from '../../services/api/accessApi';
 import { showToast } from '../../services/toast';
-import TextField from '../form/TextField';
+import NewGuestPasswordField from '../access/NewGuestPasswordField';
 import ToggleField from '../form/ToggleField';
 import Notice from '../Notice';
 import FormSheet from './FormSheet';
@@ -25,15 +21,7 @@ export default function GuestPasswordSheet({ hostelId, onClose }) {
 
   return (
     <FormSheet visible title="Guest password" form={form} submitLabel="Change password" onClose={onClose}>
-      <TextField
-        form={form}
-        name="password"
-        label="New guest password"
-        hint={`${MIN_GUEST_PASSWORD_LENGTH} to ${MAX_GUEST_PASSWORD_LENGTH} characters; capitals count. Note it down, as we can’t show it again.`}
-        type="verbatim"
-        icon="lock-outline"
-        autoComplete="off"
-      />
+      <NewGuestPasswordField form={form} label="New guest password" />
       <ToggleField
         form={form}
         name="signOutGuests"
