@@ -3,6 +3,9 @@ import { useEffect, useState } from 'react';
 import AuthScreen from '../components/AuthScreen';
 import Button from '../components/Button';
 import { getSubmitKeyProps } from '../components/form/returnKeyProps';
+import Notice from '../components/Notice';
+import QueryState from '../components/QueryState';
+import Skeleton from '../components/Skeleton';
 import InvalidResetLink from '../components/staff/InvalidResetLink';
 import NewPasswordField from '../components/staff/NewPasswordField';
 import { useAppForm } from '../hooks/useAppForm';
@@ -17,8 +20,8 @@ const formSchema = passwordResetSchema.pick(['password']);
 export default function NewPasswordScreen({ navigation }) {
   const { isMember } = useSession();
   const token = useFragmentParameter('token');
-  const [rejectedToken, setRejectedToken] = useState(null);
   const [isPasswordSaved, setIsPasswordSaved] = useState(false);
+  const linkQuery = accountApi.useCheckResetLinkQuery(token, { skip: !token || isPasswordSaved });
   const resetPassword = useSessionMutation(accountApi.endpoints.resetStaffPassword);
   const form = useAppForm({ schema: formSchema, defaultValues: { password: '' }, onSubmit: savePassword });
 
@@ -29,7 +32,7 @@ export default function NewPasswordScreen({ navigation }) {
       setIsPasswordSaved(true);
     } catch (error) {
       if (error.code !== 'invalid_reset_link') throw error;
-      setRejectedToken(token);
+      await linkQuery.refetch();
     }
   }
 
@@ -38,14 +41,21 @@ export default function NewPasswordScreen({ navigation }) {
     if (isPasswordSaved) navigation.reset({ routes: [{ name: isMember ? 'Home' : 'CreateHostel' }] });
   }, [isPasswordSaved, isMember, navigation]);
 
-  if (!token || token === rejectedToken) return <InvalidResetLink />;
+  if (!token || linkQuery.error?.status === 400) return <InvalidResetLink />;
   return (
     <AuthScreen
       title="Choose a new password"
       subtitle="You’ll be signed in here, and signed out everywhere else."
     >
-      <NewPasswordField form={form} {...getSubmitKeyProps(form)} />
-      <Button label="Save and sign in" busy={form.isSaving} onPress={form.submit} />
+      <QueryState query={linkQuery} skeleton={<Skeleton count={2} />}>
+        {({ email }) => (
+          <>
+            <Notice tone="primary" icon="account-outline" message={email} />
+            <NewPasswordField form={form} {...getSubmitKeyProps(form)} />
+            <Button label="Save and sign in" busy={form.isSaving} onPress={form.submit} />
+          </>
+        )}
+      </QueryState>
     </AuthScreen>
   );
 }

@@ -5,7 +5,7 @@ import { Share } from 'react-native';
 import Toast from 'react-native-simple-toast';
 import { loadStoredSession } from '../../app/store/sessionPersistence';
 import { HOSTEL } from '../support/app/hostelFixture';
-import { ACCOUNT, createFakeToken, OWNER, STAFF } from '../support/app/meFixtures';
+import { ACCOUNT, createFakeToken, GUEST, OWNER, STAFF } from '../support/app/meFixtures';
 import { fillField, pressButton, renderApp } from '../support/app/renderApp';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
@@ -61,6 +61,10 @@ async function getStoredToken() {
   return (await loadStoredSession())?.token;
 }
 
+beforeEach(() => {
+  useLinkingURL.mockReturnValue(null);
+});
+
 test('signing in stores the token', async () => {
   await openLink('staff-sign-in', { 'POST /staff/signin': { token: STAFF_TOKEN } });
 
@@ -104,6 +108,7 @@ test('the reset request starts from the email typed for sign-in', async () => {
 
 test('a reset link sends its token with the new password', async () => {
   const api = await openLink('reset-password#token=secret', {
+    'POST /staff/check-reset-link': { email: STAFF.email },
     'POST /staff/reset-password': { token: STAFF_TOKEN },
   });
 
@@ -114,6 +119,26 @@ test('a reset link sends its token with the new password', async () => {
     token: 'secret',
     password: 'a new password',
   });
+});
+
+test('an expired reset link says so before asking for a password', async () => {
+  await openLink('reset-password#token=expired', {
+    'POST /staff/check-reset-link': () => Promise.reject({ status: 400, code: 'invalid_reset_link' }),
+  });
+
+  expect(await screen.findByText('This link no longer works')).toBeOnTheScreen();
+});
+
+test.each([
+  ['a guest', GUEST],
+  ['an account without a hostel', ACCOUNT],
+])('an invite link opened by %s fills in its code', async (description, me) => {
+  const path = 'staff-sign-up#invite=ABCD2345';
+  useLinkingURL.mockReturnValue(`bunkside://app/${path}`);
+
+  await renderApp({ me, path });
+
+  expect(await screen.findByLabelText('Invite code')).toHaveDisplayValue('ABCD2345');
 });
 
 test('redeeming an invite replaces the account’s token', async () => {

@@ -5,10 +5,10 @@ import { accountApi } from '../../services/api/accountApi';
 import InviteCodeField from '../staff/InviteCodeField';
 import FormSheet from './FormSheet';
 
-export default function RedeemInviteSheet({ onClose }) {
+export default function RedeemInviteSheet({ initialCode, onClose }) {
   const form = useAppForm({
     schema: inviteRedemptionSchema,
-    defaultValues: { inviteCode: '' },
+    defaultValues: { inviteCode: initialCode },
     onSubmit: useSessionMutation(accountApi.endpoints.redeemInvite),
   });
   return (

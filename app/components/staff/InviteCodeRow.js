@@ -1,10 +1,12 @@
 import { useState } from 'react';
+import { useFragmentParameter } from '../../hooks/useFragmentParameter';
 import Card from '../Card';
 import ListRow from '../ListRow';
 import RedeemInviteSheet from '../Modal/RedeemInviteSheet';
 
 export default function InviteCodeRow() {
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const linkedInviteCode = useFragmentParameter('invite');
+  const [isSheetOpen, setIsSheetOpen] = useState(linkedInviteCode !== null);
   return (
     <Card padded={false}>
       <ListRow
@@ -13,7 +15,9 @@ export default function InviteCodeRow() {
         subtitle="Join a hostel’s staff instead"
         onPress={() => setIsSheetOpen(true)}
       />
-      {isSheetOpen && <RedeemInviteSheet onClose={() => setIsSheetOpen(false)} />}
+      {isSheetOpen && (
+        <RedeemInviteSheet initialCode={linkedInviteCode ?? ''} onClose={() => setIsSheetOpen(false)} />
+      )}
     </Card>
   );
 }

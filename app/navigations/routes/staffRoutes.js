@@ -1,19 +1,22 @@
 import { lazy } from 'react';
 import { MEMBER_KINDS } from '../sessionKinds';
 
+// A guest who becomes a volunteer opens the invite link on a device that still has their stay.
+const KINDS_WITHOUT_ACCOUNT = ['signedOut', 'waitingGuest', 'guest', 'endedGuest'];
+
 export const STAFF_ROUTES = [
   {
     name: 'StaffSignIn',
     path: 'staff-sign-in',
     title: 'Staff sign-in',
-    kinds: ['signedOut'],
+    kinds: KINDS_WITHOUT_ACCOUNT,
     component: lazy(() => import('../../screens/StaffSignInScreen')),
   },
   {
     name: 'StaffSignUp',
     path: 'staff-sign-up',
     title: 'Create your account',
-    kinds: ['signedOut'],
+    kinds: KINDS_WITHOUT_ACCOUNT,
     component: lazy(() => import('../../screens/StaffSignUpScreen')),
   },
   {

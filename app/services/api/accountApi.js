@@ -7,6 +7,10 @@ export const accountApi = baseApi.injectEndpoints({
     requestPasswordReset: build.mutation({
       query: (data) => ({ url: '/staff/forgot-password', method: 'POST', data }),
     }),
+    checkResetLink: build.query({
+      query: (token) => ({ url: '/staff/check-reset-link', method: 'POST', data: { token } }),
+      keepUnusedDataFor: 0,
+    }),
     resetStaffPassword: build.mutation({
       query: (data) => ({ url: '/staff/reset-password', method: 'POST', data }),
     }),
