@@ -1,20 +1,22 @@
-import { useDispatch } from 'react-redux';
-import { endSession, setTokenRotating, startSession } from '../store/sessionSlice';
+import { useStore } from 'react-redux';
+import { applyAccessError, endSession, setTokenRotating, startSession } from '../store/sessionSlice';
 
 /**
  * Returns a function that runs the mutation `endpoint` and replaces the session with the response's `token`.
  * A response without a token ends the session.
  */
 export function useSessionMutation(endpoint) {
-  const dispatch = useDispatch();
+  const { dispatch, getState } = useStore();
   return async function runMutation(input) {
-    // The socket can report the old token as ended before the response arrives.
+    const { token } = getState().session;
+    // The socket or another request can report `token` as ended before this response arrives.
     dispatch(setTokenRotating(true));
-    try {
-      const { token } = await dispatch(endpoint.initiate(input, { track: false })).unwrap();
-      dispatch(token ? startSession({ token }) : endSession());
-    } finally {
+    const { data, error } = await dispatch(endpoint.initiate(input, { track: false }));
+    if (error) {
       dispatch(setTokenRotating(false));
+      dispatch(applyAccessError({ code: error.code, token }));
+      throw error;
     }
+    dispatch(data?.token ? startSession({ token: data.token }) : endSession());
   };
 }

@@ -1,22 +1,18 @@
-import { useEffect } from 'react';
-import { useStore } from 'react-redux';
 import receptionPicture from '../assets/reception.svg';
 import HeroScreen from '../components/access/HeroScreen';
 import Button from '../components/Button';
 import Notice from '../components/Notice';
 import { useAction } from '../hooks/useAction';
+import { useSessionMutation } from '../hooks/useSessionMutation';
 import { meApi } from '../services/api/meApi';
 import { confirmAction } from '../services/confirm';
-import { showToast } from '../services/toast';
-import { endSession, selectSession } from '../store/sessionSlice';
 
 // The socket reports the approval. Polling covers networks that block WebSockets.
 const POLLING_INTERVAL_MS = 20_000;
 
 export default function WaitingScreen() {
-  const store = useStore();
   const { data: me } = meApi.useGetMeQuery(undefined, { pollingInterval: POLLING_INTERVAL_MS });
-  const [deleteMyData] = meApi.useDeleteMyDataMutation();
+  const deleteMyData = useSessionMutation(meApi.endpoints.deleteMyData);
   const [withdrawRequest, isWithdrawing] = useAction(async () => {
     const isConfirmed = await confirmAction({
       title: 'Stop waiting?',
@@ -25,18 +21,8 @@ export default function WaitingScreen() {
       cancelLabel: 'Keep waiting',
       destructive: true,
     });
-    if (!isConfirmed) return;
-    await deleteMyData({}).unwrap();
-    store.dispatch(endSession());
+    if (isConfirmed) await deleteMyData({});
   });
-
-  useEffect(() => {
-    // A declined request unmounts this screen, and the next one does not know why the stay ended.
-    return () => {
-      const isDeclined = selectSession(store.getState()).kind === 'endedGuest';
-      if (isDeclined) showToast('Reception couldn’t let you in. Please ask at the desk.');
-    };
-  }, [store]);
 
   return (
     <HeroScreen

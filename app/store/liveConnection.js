@@ -75,13 +75,9 @@ export function startLiveConnection({ dispatch, getState }) {
     dispatch(refreshStaleHistory());
   }
 
-  async function handleError({ code, message, clientId }) {
-    const token = authToken;
+  function handleError({ code, message, clientId }) {
     if (clientId) dispatch(failMessage({ clientId, error: message }));
-    // A password change revokes `token` before its response delivers the new one. The timer lets the caller
-    // of such a mutation store the new token first.
-    await Promise.all(dispatch(baseApi.util.getRunningMutationsThunk()));
-    setTimeout(() => dispatch(applyAccessError({ code, token })));
+    dispatch(applyAccessError({ code, token: authToken }));
   }
 
   // Each failed attempt to connect loads the history over HTTP, so the backoff also paces that polling.
