@@ -4,14 +4,16 @@ import { useWatch } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
 import { joinApi } from '../services/api/joinApi';
 import { getDeviceId } from '../services/deviceId';
+import { addEarlierStay } from '../services/earlierStays';
 import { sendRequest } from '../services/httpClient';
 import { clearJoinKey } from '../services/joinLink';
 import { startSession } from '../store/sessionSlice';
 import { useAppForm } from './useAppForm';
 import { useSession } from './useSession';
 
-/** A failure is ignored: the new stay has begun, and the previous one has ended or will expire. */
-function leavePreviousStay(token) {
+async function leavePreviousStay(token) {
+  await addEarlierStay(token);
+  // A failure is ignored: the new stay has begun, and the previous one has ended or will expire.
   sendRequest({ url: '/me/leave', method: 'POST', token }).catch(() => {});
 }
 
@@ -33,7 +35,8 @@ export function useJoinForm({ hostelId = null, joinKey = null } = {}) {
 
     clearJoinKey();
     dispatch(startSession({ token: data.token, stayStatus: data.membership.status }));
-    if (session.role === 'guest' && session.hostelId !== values.hostelId) leavePreviousStay(session.token);
+    if (session.role === 'guest' && session.hostelId !== values.hostelId)
+      await leavePreviousStay(session.token);
   }
 
   const form = useAppForm({

@@ -1,35 +1,65 @@
-import { useState } from 'react';
-import { useDispatch } from 'react-redux';
+import { formatCount } from '@bunkside/rules/text.js';
+import { useEffect, useState } from 'react';
 import { useAction } from '../../hooks/useAction';
+import { useSessionMutation } from '../../hooks/useSessionMutation';
 import { meApi } from '../../services/api/meApi';
+import { countEarlierStays, deleteEarlierStays } from '../../services/earlierStays';
 import { showToast } from '../../services/toast';
-import { endSession } from '../../store/sessionSlice';
 import AppText from '../AppText';
 import Button from '../Button';
 import Toggle from '../form/Toggle';
 import Sheet from './Sheet';
 
-/** Confirms and runs "Delete my data", for an open or an ended stay, and then ends the session. */
+/** Confirms and runs "Delete my data" for the session's stay, open or ended, and the device's earlier stays. */
 export default function DeleteDataSheet({ visible, onClose }) {
-  const dispatch = useDispatch();
   const [eraseMessages, setEraseMessages] = useState(false);
-  const [deleteMyData] = meApi.useDeleteMyDataMutation();
-  const [handleDelete, isDeleting] = useAction(async () => {
-    await deleteMyData({ eraseMessages }).unwrap();
-    dispatch(endSession());
+  const [earlierStayCount, setEarlierStayCount] = useState(0);
+  const earlierStaysLabel = formatCount(earlierStayCount, 'earlier stay');
+  const deleteCurrentStay = useSessionMutation(meApi.endpoints.deleteMyData);
+
+  useEffect(() => {
+    if (visible) countEarlierStays().then(setEarlierStayCount);
+  }, [visible]);
+
+  const [deleteAllStays, isDeletingAll] = useAction(async () => {
+    await deleteEarlierStays({ eraseMessages });
+    await deleteCurrentStay({ eraseMessages });
     showToast('Your data has been deleted');
+  });
+  const [deleteOnlyEarlierStays, isDeletingEarlier] = useAction(async () => {
+    await deleteEarlierStays({ eraseMessages });
+    showToast(`${earlierStaysLabel} deleted`);
+    onClose();
   });
 
   const footer = (
     <>
-      <Button label="Delete for good" variant="danger" busy={isDeleting} onPress={handleDelete} />
+      <Button
+        label="Delete for good"
+        variant="danger"
+        busy={isDeletingAll}
+        disabled={isDeletingEarlier}
+        onPress={deleteAllStays}
+      />
+      {earlierStayCount > 0 && (
+        <Button
+          label="Delete only earlier stays"
+          variant="secondary"
+          compact
+          busy={isDeletingEarlier}
+          disabled={isDeletingAll}
+          onPress={deleteOnlyEarlierStays}
+        />
+      )}
       <Button label="Keep my data" variant="text" onPress={onClose} />
     </>
   );
   return (
     <Sheet visible={visible} title="Delete your data?" footer={footer} onClose={onClose}>
       <AppText>
-        This deletes your profile, photo, email and sign-ups, and signs you out. It can’t be undone.
+        This deletes your profile, photo, email and sign-ups
+        {earlierStayCount > 0 && ` from this stay and ${earlierStaysLabel}`}, and signs you out. It can’t be
+        undone.
       </AppText>
       <Toggle
         label="Erase my messages too"

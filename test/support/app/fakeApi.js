@@ -13,10 +13,11 @@ export function installFakeApi(routes) {
   };
   const headers = { 'x-bunkside': '1' };
 
-  httpClient.defaults.adapter = async ({ method, url, params, data }) => {
+  httpClient.defaults.adapter = async ({ method, url, params, data, headers: requestHeaders }) => {
     if (api.isOffline) throw new Error('Network Error');
     const route = `${method.toUpperCase()} ${url}`;
-    const request = { route, params, body: typeof data === 'string' ? JSON.parse(data) : data };
+    const token = requestHeaders.Authorization?.replace('Bearer ', '');
+    const request = { route, params, token, body: typeof data === 'string' ? JSON.parse(data) : data };
     api.requests.push(request);
     if (!(route in routes))
       return { status: 404, headers, data: { code: 'not_found', message: `No fake for ${route}` } };
