@@ -21,9 +21,5 @@ export default function GuestJoinScreen({ navigation }) {
   );
 
   if (shouldClose) return null;
-  return joinKey ? (
-    <ScanResult key={joinKey} joinKey={joinKey} hasOpenSession={hasOpenSession} />
-  ) : (
-    <PasswordJoin />
-  );
+  return joinKey ? <ScanResult key={joinKey} joinKey={joinKey} /> : <PasswordJoin />;
 }

@@ -1,37 +1,50 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import departurePicture from '../assets/departure.svg';
+import receptionPicture from '../assets/reception.svg';
 import HeroScreen from '../components/access/HeroScreen';
 import Button from '../components/Button';
 import DeleteDataSheet from '../components/Modal/DeleteDataSheet';
 import Row from '../components/Row';
 import { useResumeScan } from '../hooks/useJoinKey';
 import { confirmAction } from '../services/confirm';
-import { endSession } from '../store/sessionSlice';
+import { forgetEarlierStays } from '../services/earlierStays';
+import { endSession, selectIsDeclined } from '../store/sessionSlice';
+
+const ENDED_CONTENT = {
+  picture: departurePicture,
+  title: 'Your stay has ended',
+  message: 'Safe travels! Still here, or at your next hostel? Ask reception for the QR code or the password.',
+};
+const DECLINED_CONTENT = {
+  picture: receptionPicture,
+  title: 'Please ask at reception',
+  message:
+    'Your request to join has been closed. If you’re staying here, talk to the desk and then try again.',
+};
 
 export default function StayEndedScreen({ navigation }) {
   const dispatch = useDispatch();
+  const isDeclined = useSelector(selectIsDeclined);
   const [isDeleteOpen, setIsDeleteOpen] = useState(false);
   useResumeScan();
 
   async function signOut() {
     const isConfirmed = await confirmAction({
-      title: 'Sign out of this stay?',
+      title: 'Sign out?',
       message:
-        'You won’t be able to delete its data from here afterwards. ' +
+        'You won’t be able to delete your data from here afterwards. ' +
         'Your email, photo and profile are erased after 90 days either way.',
-      confirmLabel: 'Sign out',
+      confirmLabel: 'Yes, sign out',
     });
-    if (isConfirmed) dispatch(endSession());
+    if (!isConfirmed) return;
+    await forgetEarlierStays();
+    dispatch(endSession());
   }
 
   return (
-    <HeroScreen
-      picture={departurePicture}
-      title="Your stay has ended"
-      message="Safe travels! Still here, or at your next hostel? Ask reception for the QR code or the password."
-    >
+    <HeroScreen {...(isDeclined ? DECLINED_CONTENT : ENDED_CONTENT)}>
       <Button label="Join again" onPress={() => navigation.navigate('GuestJoin')} />
       <Row wrap gap="md">
         <Button

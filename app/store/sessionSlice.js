@@ -2,7 +2,17 @@ import { createSelector, createSlice } from '@reduxjs/toolkit';
 import { jwtDecode } from 'jwt-decode';
 
 const SIGNED_OUT_STATE = { token: null, stayStatus: null };
-const KINDS_BY_STAY_STATUS = { waiting: 'waitingGuest', active: 'guest', ended: 'endedGuest' };
+const KINDS_BY_STAY_STATUS = {
+  waiting: 'waitingGuest',
+  active: 'guest',
+  ended: 'endedGuest',
+  declined: 'endedGuest',
+};
+
+/** "declined" exists only in the app: a stay that ended before this device saw it approved. */
+function getEndedStayStatus(stayStatus) {
+  return stayStatus === 'waiting' || stayStatus === 'declined' ? 'declined' : 'ended';
+}
 
 export const sessionSlice = createSlice({
   name: 'session',
@@ -14,15 +24,15 @@ export const sessionSlice = createSlice({
     setStayStatus(state, { payload }) {
       state.stayStatus = payload;
     },
-    /** While true, access errors are ignored: a request in flight invalidates the token and returns a new one. */
+    /** While true, access errors are ignored. startSession and endSession reset it. */
     setTokenRotating(state, { payload }) {
       state.isTokenRotating = payload;
     },
     /** Applies an error `code` from HTTP or the socket, unless `token` has been replaced since it was sent. */
     applyAccessError(state, { payload: { code, token } }) {
-      if (token !== state.token || state.isTokenRotating) return state;
-      if (code === 'session_ended') return SIGNED_OUT_STATE;
-      if (code === 'stay_ended') return { token, stayStatus: 'ended' };
+      if (!token || token !== state.token || state.isTokenRotating) return state;
+      if (code === 'session_ended') return { ...SIGNED_OUT_STATE, revokedRole: jwtDecode(token).role };
+      if (code === 'stay_ended') return { token, stayStatus: getEndedStayStatus(state.stayStatus) };
       if (code === 'approval_pending') return { token, stayStatus: 'waiting' };
       return state;
     },
@@ -54,6 +64,15 @@ export const selectSession = createSelector([(state) => state.session], ({ token
     isOwner: kind === 'owner',
   };
 });
+
+export function selectIsDeclined(state) {
+  return state.session.stayStatus === 'declined';
+}
+
+/** True after the server signed a guest out, until the next session or restart. */
+export function selectWasGuestSignedOut(state) {
+  return state.session.revokedRole === 'guest';
+}
 
 /** Identifies whose data the cache may hold. The cache is cleared whenever this value changes. */
 export function selectCacheOwner(state) {

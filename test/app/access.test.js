@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Print from 'expo-print';
 import * as WebBrowser from 'expo-web-browser';
 import { Linking } from 'react-native';
@@ -47,6 +47,7 @@ function renderGuestAccess(routes) {
     hostelName: 'Bed & <Breakfast>',
     joinUrl: `https://bunkside.example/app/join#${JOIN_KEY}`,
     approvalRequired: false,
+    listed: true,
     passwordChangedAt: '2027-07-01T09:00:00+01:00',
   };
   return renderApp({
@@ -134,9 +135,24 @@ test('a waiting guest who is declined is told so', async () => {
 
   await act(() => jest.advanceTimersByTimeAsync(30_000));
 
-  await waitFor(() =>
-    expect(Toast.show).toHaveBeenCalledWith(expect.stringContaining('couldn’t let you in'), Toast.LONG),
-  );
+  expect(await screen.findByText('Please ask at reception')).toBeOnTheScreen();
+});
+
+test('a guest whom the owner signed out is told how to return', async () => {
+  const routes = { 'GET /me': () => Promise.reject({ status: 401, code: 'session_ended' }) };
+
+  await renderApp({ me: GUEST, routes });
+
+  expect(await screen.findByText(/new password or QR code/)).toBeOnTheScreen();
+});
+
+test('the code of an unlisted hostel leads back to the hostel list', async () => {
+  const routes = { 'POST /guest/scan': () => Promise.reject({ status: 403, code: 'hostel_unlisted' }) };
+  await renderApp({ path: `join#${JOIN_KEY}`, routes });
+
+  await pressButton('Choose another hostel');
+
+  expect(await screen.findByRole('button', { name: 'Hostel: Choose your hostel' })).toBeOnTheScreen();
 });
 
 test('an ended stay offers Delete my data', async () => {

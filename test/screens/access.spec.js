@@ -66,7 +66,10 @@ test('Waiting and Stay ended', async ({ server, openApp }) => {
     status: 'waiting',
     display_name: LONG_GUEST_NAME,
   });
-  await captureAfter(await openApp(waitingGuest), 'Your request is at the desk', 'waiting');
+  const waitingPage = await openApp(waitingGuest);
+  await captureAfter(waitingPage, 'Your request is at the desk', 'waiting');
+  await hostel.owner.post(`/guests/${waitingGuest.id}/checkout`);
+  await captureAfter(waitingPage, 'Please ask at reception', 'declined');
   await captureAfter(
     await openApp(await createGuest(server, hostel, { status: 'ended' })),
     'Join again',

@@ -38,7 +38,8 @@ export default function GuestStaySheet({ guest, now, onClose }) {
     const isConfirmed = await confirmAction({
       title: `Check out ${displayName}?`,
       message:
-        'Their stay ends now and their upcoming sign-ups are cancelled. To come back, they need your approval.',
+        'Their stay ends now and their upcoming sign-ups are cancelled. ' +
+        'Anything they paid for those shows as a refund due in Activities. To come back, they need your approval.',
       confirmLabel: 'Check out now',
     });
     if (!isConfirmed) return;

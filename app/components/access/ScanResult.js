@@ -9,8 +9,8 @@ import Skeleton from '../Skeleton';
 import ScannedJoin from './ScannedJoin';
 
 /** Chooses what a scanned `joinKey` leads to, given its validity and the current session. */
-export default function ScanResult({ joinKey, hasOpenSession }) {
-  const { role, hostelId } = useSession();
+export default function ScanResult({ joinKey }) {
+  const { role, hostelId, hasOpenSession } = useSession();
   const hostelQuery = joinApi.useGetScannedHostelQuery(joinKey);
   const hostel = hostelQuery.data;
   const dismissButton = (
@@ -24,6 +24,19 @@ export default function ScanResult({ joinKey, hasOpenSession }) {
         subtitle="Ask reception for the new one, or for the hostel password."
       >
         {dismissButton}
+      </AuthScreen>
+    );
+  }
+  if (hostelQuery.error?.code === 'hostel_unlisted') {
+    return (
+      <AuthScreen
+        title="This hostel isn’t available"
+        subtitle="New guests can’t join it on Bunkside. Please ask at reception."
+      >
+        <Button
+          label={hasOpenSession ? 'Back to Bunkside' : 'Choose another hostel'}
+          onPress={clearJoinKey}
+        />
       </AuthScreen>
     );
   }
