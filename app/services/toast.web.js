@@ -10,10 +10,12 @@ export function showToast(message) {
   toast.setAttribute('role', 'alert');
   toast.dataset.testid = 'toast';
   toast.textContent = message;
+  // At the top, because main buttons and sheets are at the bottom. The width clears the header's buttons.
   toast.style.cssText = `
-    position: fixed; z-index: 10000; left: 50%; bottom: calc(104px + env(safe-area-inset-bottom));
-    transform: translateX(-50%); width: max-content; max-width: min(76vw, 420px); padding: 12px 20px;
-    border-radius: 20px; pointer-events: none; text-align: center; box-shadow: ${SHADOWS.card};
+    position: fixed; z-index: 10000; left: 50%; top: calc(16px + env(safe-area-inset-top));
+    transform: translateX(-50%); width: max-content; max-width: clamp(190px, 100vw - 176px, 380px);
+    padding: 11px 16px; border: 1px solid ${LIGHT_COLORS.muted}; border-radius: 22px;
+    pointer-events: none; text-align: center; box-shadow: ${SHADOWS.card};
     background: ${LIGHT_COLORS.text}; color: ${LIGHT_COLORS.card}; font: 14px/20px ${FONT_FAMILIES.medium}`;
   visibleToast?.remove();
   visibleToast = document.body.appendChild(toast);
