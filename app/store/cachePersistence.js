@@ -8,6 +8,7 @@ const CACHE_VERSION = 1;
 const KEY_PREFIX = 'bunkside.cache.';
 // Android reads at most 2 MB per entry, and one UTF-16 unit takes up to 3 bytes.
 const MAX_QUERY_CACHE_LENGTH = 650_000;
+const MAX_BOARD_LENGTH = MAX_QUERY_CACHE_LENGTH / 2;
 // In order of priority: when the cache is full, later endpoints and older results are left out.
 const PERSISTED_ENDPOINTS = [
   'getMe',
@@ -20,6 +21,16 @@ const PERSISTED_ENDPOINTS = [
   'getGuests',
 ];
 
+/** Returns the soonest `activities` that fit in MAX_BOARD_LENGTH. */
+function truncateBoard(activities) {
+  let totalLength = 0;
+  for (const [index, activity] of activities.entries()) {
+    totalLength += JSON.stringify(activity).length;
+    if (totalLength > MAX_BOARD_LENGTH) return activities.slice(0, index);
+  }
+  return activities;
+}
+
 function pickPersistedQueries({ queries }) {
   const newestFirst = Object.entries(queries)
     .filter(([, query]) => query.data !== undefined)
@@ -31,10 +42,12 @@ function pickPersistedQueries({ queries }) {
   const persistedQueries = {};
   let remainingLength = MAX_QUERY_CACHE_LENGTH;
   for (const [cacheKey, { error, ...query }] of candidates) {
-    const { length } = JSON.stringify(query);
+    const data = query.endpointName === 'getActivities' ? truncateBoard(query.data) : query.data;
+    const persistedQuery = { ...query, data, status: 'fulfilled' };
+    const { length } = JSON.stringify(persistedQuery);
     if (length > remainingLength) continue;
     remainingLength -= length;
-    persistedQueries[cacheKey] = { ...query, status: 'fulfilled' };
+    persistedQueries[cacheKey] = persistedQuery;
   }
   return { queries: persistedQueries };
 }
