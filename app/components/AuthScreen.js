@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SHADOWS, SPACING } from '../constants/layout';
@@ -7,12 +8,14 @@ import AppText from './AppText';
 import Logo from './art/Logo';
 import BackButton from './BackButton';
 import Entrance from './Entrance';
+import InvalidFieldScroller from './form/InvalidFieldScroller';
 import Gradient from './Gradient';
 import OfflineBanner from './OfflineBanner';
 import StatusBarBackdrop from './StatusBarBackdrop';
 
 /** The frame of the join and sign-in screens: the logo on a gradient, and a panel. `compact` suits long forms. */
 export default function AuthScreen({ title, subtitle, compact = false, children }) {
+  const scrollViewRef = useRef(null);
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
@@ -21,7 +24,7 @@ export default function AuthScreen({ title, subtitle, compact = false, children 
 
   return (
     <View style={styles.screen}>
-      <KeyboardAwareScrollView bottomOffset={96} keyboardShouldPersistTaps="handled">
+      <KeyboardAwareScrollView ref={scrollViewRef} bottomOffset={96} keyboardShouldPersistTaps="handled">
         <Gradient style={[styles.header, { height: headerHeight, paddingTop: insets.top }]}>
           <BackButton style={[styles.back, { top: insets.top + SPACING.lg }]} />
           <View style={[styles.disc, { width: discSize, height: discSize }]}>
@@ -37,7 +40,7 @@ export default function AuthScreen({ title, subtitle, compact = false, children 
               {Boolean(subtitle) && <AppText color="muted">{subtitle}</AppText>}
             </View>
             <OfflineBanner />
-            {children}
+            <InvalidFieldScroller scrollViewRef={scrollViewRef}>{children}</InvalidFieldScroller>
           </Entrance>
         </View>
       </KeyboardAwareScrollView>

@@ -1,8 +1,10 @@
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { HEADER_OVERLAP, SPACING } from '../constants/layout';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { KeyboardAwareScrollView } from '../services/keyboard';
 import Entrance from './Entrance';
+import InvalidFieldScroller from './form/InvalidFieldScroller';
 import Header from './Header';
 import StatusBarBackdrop from './StatusBarBackdrop';
 import StickyBar from './StickyBar';
@@ -17,6 +19,7 @@ const KEYBOARD_CLEARANCE = 140;
  *   is then an optional fixed element that overlaps the header.
  */
 export default function Screen({ scrollable = true, headerCard, footer, children, ...headerProps }) {
+  const scrollViewRef = useRef(null);
   const bottomInset = useBottomInset();
   const isHeaderScrolling = scrollable && Boolean(headerProps.isTab);
   const header = <Header isOverlapped={isHeaderScrolling || Boolean(headerCard)} {...headerProps} />;
@@ -32,6 +35,7 @@ export default function Screen({ scrollable = true, headerCard, footer, children
       )}
       {scrollable ? (
         <KeyboardAwareScrollView
+          ref={scrollViewRef}
           bottomOffset={KEYBOARD_CLEARANCE}
           keyboardShouldPersistTaps="handled"
           style={styles.fill}
@@ -41,7 +45,7 @@ export default function Screen({ scrollable = true, headerCard, footer, children
           <Entrance
             style={[styles.content, isHeaderScrolling && styles.overlappingContent, { paddingBottom }]}
           >
-            {children}
+            <InvalidFieldScroller scrollViewRef={scrollViewRef}>{children}</InvalidFieldScroller>
           </Entrance>
         </KeyboardAwareScrollView>
       ) : (

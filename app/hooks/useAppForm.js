@@ -1,5 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
+import { revealInvalidFields } from '../components/form/InvalidFieldScroller';
 import { showToast } from '../services/toast';
 import { useAction } from './useAction';
 
@@ -10,6 +12,11 @@ import { useAction } from './useAction';
  */
 export function useAppForm({ schema, defaultValues, context, onSubmit }) {
   const form = useForm({ resolver: yupResolver(schema), defaultValues, context });
+
+  const { submitCount } = form.formState;
+  useEffect(() => {
+    if (submitCount > 0) revealInvalidFields();
+  }, [submitCount]);
 
   async function saveValues(values) {
     try {

@@ -36,6 +36,20 @@
           700 28px system-ui,
           sans-serif;
       }
+      /* Drawn inside and over the control, where neither a photo nor a clipping parent hides it. */
+      button:focus-visible {
+        outline: none;
+      }
+      button:focus-visible::after {
+        content: '';
+        position: absolute;
+        inset: 0;
+        z-index: 1;
+        border: 2px solid CanvasText;
+        border-radius: inherit;
+        box-shadow: inset 0 0 0 1px Canvas;
+        pointer-events: none;
+      }
       @media (prefers-color-scheme: dark) {
         body,
         #root:empty {

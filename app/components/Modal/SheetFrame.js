@@ -66,7 +66,8 @@ export default function SheetFrame({
           )}
           {footer && <View style={styles.footer}>{footer}</View>}
         </Entrance>
-        <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={StyleSheet.absoluteFill} />
+        {/* The browser's focus trap stops on any element that has a tabIndex, even a negative one. */}
+        <Pressable aria-hidden tabIndex={null} onPress={() => onClose()} style={StyleSheet.absoluteFill} />
       </KeyboardAvoidingView>
       {overlay}
     </SheetModal>

@@ -1,12 +1,13 @@
 import { useEffect, useRef } from 'react';
 import { ScrollView, TextInput } from 'react-native';
 import { KeyboardEvents } from '../../services/keyboard';
+import InvalidFieldScroller from '../form/InvalidFieldScroller';
 
 // Space kept above the focused input, for its label.
 const LABEL_CLEARANCE = 40;
 
 /** The scrolling body of a sheet. The keyboard shrinks it, which can leave the focused input out of view. */
-export default function SheetScrollView(scrollViewProps) {
+export default function SheetScrollView({ children, ...scrollViewProps }) {
   const scrollViewRef = useRef(null);
 
   useEffect(() => {
@@ -19,5 +20,9 @@ export default function SheetScrollView(scrollViewProps) {
     return () => subscription.remove();
   }, []);
 
-  return <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled" {...scrollViewProps} />;
+  return (
+    <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled" {...scrollViewProps}>
+      <InvalidFieldScroller scrollViewRef={scrollViewRef}>{children}</InvalidFieldScroller>
+    </ScrollView>
+  );
 }

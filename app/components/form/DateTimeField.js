@@ -1,4 +1,5 @@
 import { formatDate, isCalendarDate } from '@bunkside/rules/time.js';
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import AppText from '../AppText';
 import IconButton from '../IconButton';
@@ -21,28 +22,35 @@ export default function DateTimeField({
   clearable = false,
   style,
 }) {
-  const { field, fieldState } = useController({ control: form.control, name });
-  const valueLabel = isCalendarDate(field.value) ? formatDate(field.value, 'ccc d LLL yyyy') : field.value;
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control: form.control, name });
+  const [isFocused, setIsFocused] = useState(false);
+  const valueLabel = isCalendarDate(value) ? formatDate(value, 'ccc d LLL yyyy') : value;
   return (
     <FieldFrame label={label} hint={hint} error={fieldState.error?.message} style={style}>
-      <InputBox icon={ICONS[mode]} isInvalid={fieldState.invalid}>
+      <InputBox icon={ICONS[mode]} isFocused={isFocused} isInvalid={fieldState.invalid}>
         <DateTimeInput
+          ref={ref}
           label={label}
           mode={mode}
-          value={field.value}
+          value={value}
           valueLabel={valueLabel}
           minDate={minDate}
           maxDate={maxDate}
-          onChange={field.onChange}
+          isFocused={isFocused}
+          onFocusChange={setIsFocused}
+          onChange={onChange}
         >
           <AppText color={valueLabel ? 'text' : 'muted'}>{valueLabel || placeholder}</AppText>
         </DateTimeInput>
-        {clearable && Boolean(field.value) && (
+        {clearable && Boolean(value) && (
           <IconButton
             icon="close-circle"
             label={`Clear the ${mode}`}
             variant="plain"
-            onPress={() => field.onChange(null)}
+            onPress={() => onChange(null)}
           />
         )}
       </InputBox>

@@ -1,16 +1,26 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FONT_FAMILIES } from '../../constants/typography';
 import { useTheme } from '../../hooks/useTheme';
 
 /** Lays the browser's own input over `children`. It is transparent until it has the focus. */
-export default function DateTimeInput({ label, mode, value, minDate, maxDate, onChange, children }) {
+export default function DateTimeInput({
+  ref,
+  label,
+  mode,
+  value,
+  minDate,
+  maxDate,
+  isFocused,
+  onFocusChange,
+  onChange,
+  children,
+}) {
   const { colors, scheme } = useTheme();
-  const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={styles.container}>
       <View aria-hidden>{children}</View>
       <input
+        ref={ref}
         aria-label={label}
         type={mode}
         value={value ?? ''}
@@ -18,8 +28,8 @@ export default function DateTimeInput({ label, mode, value, minDate, maxDate, on
         max={maxDate}
         onChange={(event) => onChange(event.target.value || null)}
         onClick={(event) => event.target.showPicker()}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
+        onFocus={() => onFocusChange(true)}
+        onBlur={() => onFocusChange(false)}
         style={{
           ...INPUT_STYLE,
           opacity: isFocused ? 1 : 0,

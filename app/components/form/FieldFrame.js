@@ -1,12 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import AppText from '../AppText';
+import { useInvalidFieldRef } from './InvalidFieldScroller';
 
 /** Puts `label` above a control, and `error` or else `hint` below it. */
 export default function FieldFrame({ label, hint, error, style, children }) {
+  const fieldRef = useInvalidFieldRef(Boolean(error));
   useAnnouncement(error);
   return (
-    <View style={[styles.field, style]}>
+    <View ref={fieldRef} collapsable={false} style={[styles.field, style]}>
       {Boolean(label) && (
         <AppText variant="small" weight="semibold">
           {label}

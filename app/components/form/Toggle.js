@@ -8,13 +8,6 @@ import Touchable from '../Touchable';
 export default function Toggle({ label, hint, accessibleLabel = label, value, disabled, onChange }) {
   const { colors } = useTheme();
 
-  // Browsers activate only the button role with the space key.
-  function handleKeyDown(event) {
-    if (event.key !== ' ') return;
-    event.preventDefault();
-    onChange(!value);
-  }
-
   return (
     <Touchable
       role="switch"
@@ -23,7 +16,6 @@ export default function Toggle({ label, hint, accessibleLabel = label, value, di
       accessibilityHint={hint}
       disabled={disabled}
       onPress={() => onChange(!value)}
-      onKeyDown={handleKeyDown}
       style={styles.row}
     >
       <View style={styles.texts}>
