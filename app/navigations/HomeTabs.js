@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { BlurView } from 'expo-blur';
-import { lazy } from 'react';
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Icon from '../components/Icon';
@@ -13,6 +13,7 @@ import ActivitiesScreen from '../screens/ActivitiesScreen';
 import ChatRoomScreen from '../screens/ChatRoomScreen';
 import InfoScreen from '../screens/InfoScreen';
 import MyProfileScreen from '../screens/MyProfileScreen';
+import { createLazyComponent, importWithRetry } from '../services/lazyComponent';
 import { renderTabLayout } from './screenLayout';
 
 const Tabs = createBottomTabNavigator();
@@ -22,7 +23,7 @@ const MAX_BADGE_COUNT = 99;
 const TABS = [
   { name: 'Info', icon: 'home-variant', component: InfoScreen },
   { name: 'Activities', icon: 'calendar-star', component: ActivitiesScreen },
-  { name: 'Map', icon: 'map', component: lazy(() => import('../screens/HostelMapScreen')) },
+  { name: 'Map', icon: 'map', component: createLazyComponent(() => import('../screens/HostelMapScreen')) },
   { name: 'Chat', icon: 'chat', component: ChatRoomScreen },
   { name: 'Profile', icon: 'account-circle', component: MyProfileScreen },
 ];
@@ -40,6 +41,11 @@ export default function HomeTabs() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const badgeCounts = { Chat: useUnreadCount(), Profile: useProfileBadgeCount() };
+
+  // Lets a cached activity open offline in a browser whose service worker is not installed yet.
+  useEffect(() => {
+    importWithRetry(() => import('../screens/ActivityDetailScreen'));
+  }, []);
 
   return (
     <Tabs.Navigator

@@ -1,26 +1,51 @@
-import { useIsFocused } from '@react-navigation/native';
-import { Suspense } from 'react';
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { Suspense, useCallback, useRef } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+import DownloadFallback from '../components/DownloadFallback';
 import Screen from '../components/Screen';
-import Skeleton from '../components/Skeleton';
+import { captureKeyboardFocus } from '../services/browserPage';
 
-/** Shows a skeleton while a browser downloads the screen's code. */
-export function renderScreenLayout({ children, options }) {
-  const fallback = (
-    <Screen title={options.title} hideBack>
-      <Skeleton />
+export function renderStackLayout({ children, options }) {
+  return <StackScene title={options.title}>{children}</StackScene>;
+}
+
+export function renderTabLayout({ children, options }) {
+  return <TabScene title={options.title}>{children}</TabScene>;
+}
+
+/** Returns the keyboard focus to the button that opened the next screen, once that screen closes. */
+function useFocusRestoration() {
+  const restoreFocusRef = useRef(null);
+  useFocusEffect(
+    useCallback(() => {
+      restoreFocusRef.current?.();
+      return () => {
+        restoreFocusRef.current = captureKeyboardFocus();
+      };
+    }, []),
+  );
+}
+
+function StackScene({ title, children }) {
+  useFocusRestoration();
+  return <Suspense fallback={<DownloadingScreen title={title} />}>{children}</Suspense>;
+}
+
+function TabScene({ title, children }) {
+  const isFocused = useIsFocused();
+  return (
+    <View style={[styles.scene, !isFocused && styles.inactiveScene]}>
+      <Suspense fallback={<DownloadingScreen title={title} hideBack />}>{children}</Suspense>
+    </View>
+  );
+}
+
+function DownloadingScreen(headerProps) {
+  return (
+    <Screen {...headerProps}>
+      <DownloadFallback />
     </Screen>
   );
-  return <Suspense fallback={fallback}>{children}</Suspense>;
-}
-
-export function renderTabLayout(props) {
-  return <TabScene>{renderScreenLayout(props)}</TabScene>;
-}
-
-function TabScene({ children }) {
-  const isFocused = useIsFocused();
-  return <View style={[styles.scene, !isFocused && styles.inactiveScene]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({

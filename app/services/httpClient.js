@@ -3,6 +3,7 @@ import { SERVER_URL } from './config';
 
 export const OFFLINE_MESSAGE = "You're offline";
 const REQUEST_TIMEOUT_MS = 12_000;
+const PING_TIMEOUT_MS = 5000;
 
 export const httpClient = axios.create({
   baseURL: SERVER_URL,
@@ -24,4 +25,8 @@ export async function sendRequest({ token, headers, ...config }) {
   if (!response?.headers['x-bunkside']) throw { status: 0, code: 'offline', message: OFFLINE_MESSAGE };
   if (response.status >= 400) throw { status: response.status, ...response.data };
   return response.data;
+}
+
+export function pingServer() {
+  return sendRequest({ url: '/health', timeout: PING_TIMEOUT_MS });
 }

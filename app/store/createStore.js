@@ -6,8 +6,8 @@ import { chatSlice } from './chatSlice';
 import { createListeners } from './listeners';
 import { networkSlice } from './networkSlice';
 import { preferencesSlice } from './preferencesSlice';
-import { loadStoredSession } from './sessionPersistence';
-import { sessionSlice } from './sessionSlice';
+import { loadStoredSession, subscribeToStoredSession } from './sessionPersistence';
+import { adoptSession, sessionSlice } from './sessionSlice';
 
 const reduceSlices = combineSlices(baseApi, sessionSlice, networkSlice, chatSlice, preferencesSlice, {
   isRehydrated: (state = false, action) => state || action.type === REMEMBER_REHYDRATED,
@@ -39,5 +39,6 @@ export async function createStore() {
       resolve();
     });
   });
+  subscribeToStoredSession((storedSession) => store.dispatch(adoptSession(storedSession)));
   return store;
 }

@@ -7,7 +7,13 @@ import { showToast } from '../services/toast';
 import { deleteStoredCache } from './cachePersistence';
 import { selectIsOffline } from './networkSlice';
 import { storeSession } from './sessionPersistence';
-import { applyAccessError, selectCacheOwner, selectSession, setStayStatus } from './sessionSlice';
+import {
+  adoptSession,
+  applyAccessError,
+  selectCacheOwner,
+  selectSession,
+  setStayStatus,
+} from './sessionSlice';
 
 /** Returns the middleware that runs the side effects of session and network changes. */
 export function createListeners() {
@@ -19,7 +25,12 @@ export function createListeners() {
     });
   }
 
-  listenForChange((state) => state.session, storeSession);
+  startListening({
+    // Storing an adopted session could overwrite a newer one from the tab that it came from.
+    predicate: (action, state, previousState) =>
+      state.session !== previousState.session && !adoptSession.match(action),
+    effect: (action, { getState }) => storeSession(getState().session),
+  });
   listenForChange(selectCacheOwner, (owner, dispatch) => {
     dismissConfirmation();
     dispatch(baseApi.util.resetApiState());

@@ -1,4 +1,5 @@
 import { jwtDecode } from 'jwt-decode';
+import { subscribeToOtherTabs } from '../services/browserPage';
 import { secureStorage } from '../services/secureStorage';
 
 const SESSION_KEY = 'bunkside.session';
@@ -17,4 +18,9 @@ export function storeSession(session) {
   return session.token
     ? secureStorage.setItem(SESSION_KEY, JSON.stringify(session))
     : secureStorage.removeItem(SESSION_KEY);
+}
+
+/** Calls `listener` with the session state, or null, whenever another browser tab stores one. */
+export function subscribeToStoredSession(listener) {
+  subscribeToOtherTabs(SESSION_KEY, (text) => listener(JSON.parse(text)));
 }

@@ -21,6 +21,8 @@ export const sessionSlice = createSlice({
     /** `stayStatus` is the membership's status, and is ignored for staff. */
     startSession: (state, { payload: { token, stayStatus = 'active' } }) => ({ token, stayStatus }),
     endSession: () => SIGNED_OUT_STATE,
+    /** Adopts the state that another browser tab stored. The payload is null after that tab signed out. */
+    adoptSession: (state, { payload }) => payload ?? SIGNED_OUT_STATE,
     setStayStatus(state, { payload }) {
       state.stayStatus = payload;
     },
@@ -39,7 +41,7 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { startSession, endSession, setStayStatus, setTokenRotating, applyAccessError } =
+export const { startSession, endSession, adoptSession, setStayStatus, setTokenRotating, applyAccessError } =
   sessionSlice.actions;
 
 function getSessionKind({ role, hostelId }, stayStatus) {

@@ -131,6 +131,39 @@ for (const mode of ['loginPage', 'loseResponse']) {
   });
 }
 
+/** Presses `button` while the proxy drops the response, and double-clicks it once the proxy works again. */
+async function submitAcrossLostResponse(page, faultProxy, button) {
+  faultProxy.mode = 'loseResponse';
+  await button.click();
+  await expect(getToast(page)).toHaveText("You're offline");
+  faultProxy.mode = 'pass';
+  await button.dblclick();
+  await expect(button).toBeHidden();
+}
+
+test('a place whose response was lost is added once', async ({ server, faultProxy, openApp }) => {
+  const { owner } = await createHostel(server);
+  const page = await openApp(owner, 'place-editor?lat=38.711&lng=-9.14', { origin: faultProxy.url });
+  await getField(page, 'Name').fill('City Museum');
+  await getButton(page, /Museum/).click();
+
+  await submitAcrossLostResponse(page, faultProxy, getButton(page, 'Add to map'));
+
+  expect((await owner.get('/places')).body).toHaveLength(1);
+});
+
+test('a sign-up entry whose response was lost is added once', async ({ server, faultProxy, openApp }) => {
+  const hostel = await createHostel(server);
+  const activity = await createActivity(server, hostel);
+  const page = await openApp(hostel.owner, `activities/${activity.id}/signups`, { origin: faultProxy.url });
+  await getButton(page, 'Add entry').first().click();
+  await getField(page, 'Name').fill('Walk-in Wendy');
+
+  await submitAcrossLostResponse(page, faultProxy, getButton(page, 'Add'));
+
+  expect((await hostel.owner.get(`/activities/${activity.id}`)).body.signupCount).toBe(1);
+});
+
 test('the cache is wiped when the stay ends', async ({ server, openApp }) => {
   const hostel = await createHostel(server);
   const guest = await createGuest(server, hostel);

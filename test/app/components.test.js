@@ -1,12 +1,12 @@
 import { render, screen } from '@testing-library/react-native';
 import { reloadAppAsync } from 'expo';
-import { AccessibilityInfo, Modal, Platform } from 'react-native';
+import { AccessibilityInfo, Modal, Platform, ScrollView, View } from 'react-native';
 import { pickCoverDrawing } from '../../app/components/art/coverDrawings';
 import DateTimeInput from '../../app/components/form/DateTimeInput';
 import { showToast } from '../../app/services/toast';
 import { fakeChatServer } from '../support/app/fakeChatSocket';
 import { HOSTEL } from '../support/app/hostelFixture';
-import { STAFF } from '../support/app/meFixtures';
+import { createFakeToken, STAFF } from '../support/app/meFixtures';
 import { fillField, pressButton, renderApp } from '../support/app/renderApp';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn() }));
@@ -77,6 +77,40 @@ describe('screen readers', () => {
     await pressButton('Sign in');
     expect(announceForAccessibilityWithOptions).toHaveBeenCalledWith('Email is required', { queue: true });
   });
+});
+
+describe('a link', () => {
+  test('opens over the tab that its screen belongs to', async () => {
+    await renderApp({ me: STAFF, path: 'edit-profile', routes: { 'GET /reports': [] } });
+    await screen.findByRole('button', { name: 'Save' });
+    await pressButton('Back');
+    expect(await screen.findByText('Change password')).toBeOnTheScreen();
+  });
+
+  test('that needs a session opens after signing in', async () => {
+    await renderApp({
+      path: 'edit-profile',
+      routes: {
+        'POST /staff/signin': { token: createFakeToken(STAFF) },
+        'GET /me': STAFF,
+        'GET /reports': [],
+      },
+    });
+    await pressButton('Staff sign-in');
+    await fillField('Email', STAFF.email);
+    await fillField('Password', 'a good password');
+    await pressButton('Sign in');
+    expect(await screen.findByRole('heading', { name: 'Edit profile' })).toBeOnTheScreen();
+  });
+});
+
+test('a refused submit scrolls to the topmost invalid field', async () => {
+  await renderApp({ path: 'staff-sign-in' });
+  for (const top of [900, 524]) {
+    View.prototype.measureLayout.mockImplementationOnce((ancestor, onSuccess) => onSuccess(0, top));
+  }
+  await pressButton('Sign in');
+  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 500 });
 });
 
 test('the crash screen restarts the app', async () => {

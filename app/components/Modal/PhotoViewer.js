@@ -1,16 +1,19 @@
-import { useRef, useState } from 'react';
-import { Modal, ScrollView, useWindowDimensions } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Suspense, useRef, useState } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACING } from '../../constants/layout';
 import { createThemedStyles } from '../../hooks/useTheme';
+import { createLazyComponent } from '../../services/lazyComponent';
 import PhotoCounter from '../activities/PhotoCounter';
 import PhotoPager from '../activities/PhotoPager';
-import ZoomablePhoto from '../activities/ZoomablePhoto';
 import IconButton from '../IconButton';
 import Photo from '../Photo';
 import Row from '../Row';
 import Touchable from '../Touchable';
+import AppModal from './AppModal';
+
+// Zooming needs Reanimated, a large download in browsers, so the plain pager shows until it arrives.
+const ZoomablePager = createLazyComponent(() => import('../activities/ZoomablePager'));
 
 /** A full-screen gallery with thumbnails. It is open for as long as it is mounted. */
 export default function PhotoViewer({ title, photos, initialIndex, onClose }) {
@@ -25,31 +28,33 @@ export default function PhotoViewer({ title, photos, initialIndex, onClose }) {
     pagerRef.current?.scrollTo({ x: index * width, animated: false });
   }
 
+  function renderPhoto(url, index) {
+    const label = `${title}, photo ${index + 1}`;
+    return <Photo url={url} size="full" label={label} contentFit="contain" style={styles.photo} />;
+  }
+
+  const pagerProps = {
+    ref: pagerRef,
+    photos,
+    width,
+    height,
+    currentIndex,
+    tabIndex: 0,
+    renderPhoto,
+    onIndexChange: setCurrentIndex,
+    onContentSizeChange: () => showPhoto(currentIndex),
+  };
+
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={`Photos of ${title}`}
-      onRequestClose={onClose}
-    >
-      {/* On Android a modal is a separate window, outside the app's gesture root. */}
-      <GestureHandlerRootView style={styles.backdrop}>
+    <AppModal label={`Photos of ${title}`} onClose={onClose}>
+      <View style={styles.backdrop}>
         <Row style={[styles.topBar, { top: insets.top + SPACING.md }]}>
           <IconButton icon="close" label="Close" variant="photo" onPress={onClose} />
           <PhotoCounter index={currentIndex} count={photos.length} />
         </Row>
-        <PhotoPager
-          ref={pagerRef}
-          photos={photos}
-          width={width}
-          height={height}
-          currentIndex={currentIndex}
-          tabIndex={0}
-          renderPhoto={(url, index) => <ZoomablePhoto url={url} label={`${title}, photo ${index + 1}`} />}
-          onIndexChange={setCurrentIndex}
-          onContentSizeChange={() => showPhoto(currentIndex)}
-        />
+        <Suspense fallback={<PhotoPager {...pagerProps} />}>
+          <ZoomablePager {...pagerProps} />
+        </Suspense>
         {photos.length > 1 && (
           <ScrollView
             horizontal
@@ -69,13 +74,14 @@ export default function PhotoViewer({ title, photos, initialIndex, onClose }) {
             ))}
           </ScrollView>
         )}
-      </GestureHandlerRootView>
-    </Modal>
+      </View>
+    </AppModal>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   backdrop: { flex: 1, backgroundColor: colors.black },
+  photo: { flex: 1 },
   topBar: {
     position: 'absolute',
     left: SPACING.xl,

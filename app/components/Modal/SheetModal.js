@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
-import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { recordSheetDismissal, waitForSheetDismissal } from '../../services/sheetDismissal';
+import AppModal from './AppModal';
 
 /** Shows `children` over the app for as long as it is mounted. `isNested` is true inside another SheetModal. */
 export default function SheetModal({ isNested = false, ...props }) {
@@ -8,7 +9,7 @@ export default function SheetModal({ isNested = false, ...props }) {
   return isNested && Platform.OS === 'ios' ? <Overlay {...props} /> : <PresentedModal {...props} />;
 }
 
-function PresentedModal({ label, onClose, children }) {
+function PresentedModal(modalProps) {
   const [isPresented, setIsPresented] = useState(false);
 
   useEffect(() => {
@@ -16,18 +17,7 @@ function PresentedModal({ label, onClose, children }) {
     return recordSheetDismissal;
   }, []);
 
-  return (
-    <Modal
-      visible={isPresented}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      onRequestClose={onClose}
-    >
-      {children}
-    </Modal>
-  );
+  return <AppModal visible={isPresented} {...modalProps} />;
 }
 
 function Overlay({ children }) {

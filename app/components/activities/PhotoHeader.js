@@ -1,14 +1,13 @@
-import { lazy, Suspense, useState } from 'react';
+import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../../constants/layout';
 import { createThemedStyles } from '../../hooks/useTheme';
 import Cover from '../art/Cover';
+import PhotoViewer from '../Modal/PhotoViewer';
 import Row from '../Row';
 import Touchable from '../Touchable';
 import PhotoCounter from './PhotoCounter';
 import PhotoPager from './PhotoPager';
-
-const PhotoViewer = lazy(() => import('../Modal/PhotoViewer'));
 
 /** The gallery at the top of the detail. A photo opens the full-screen viewer. */
 export default function PhotoHeader({ title, photos, height }) {
@@ -51,14 +50,12 @@ export default function PhotoHeader({ title, photos, height }) {
         </Row>
       )}
       {viewerIndex !== null && (
-        <Suspense>
-          <PhotoViewer
-            title={title}
-            photos={photos}
-            initialIndex={viewerIndex}
-            onClose={() => setViewerIndex(null)}
-          />
-        </Suspense>
+        <PhotoViewer
+          title={title}
+          photos={photos}
+          initialIndex={viewerIndex}
+          onClose={() => setViewerIndex(null)}
+        />
       )}
     </View>
   );

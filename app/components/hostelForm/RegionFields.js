@@ -1,12 +1,13 @@
-import { lazy, Suspense } from 'react';
-import Skeleton from '../Skeleton';
+import { Suspense } from 'react';
+import { createLazyComponent } from '../../services/lazyComponent';
+import DownloadFallback from '../DownloadFallback';
 
 // Metro moves a module that two lazy screens share into the start-up script. This keeps the zone list out of it.
-const RegionPickers = lazy(() => import('./RegionPickers'));
+const RegionPickers = createLazyComponent(() => import('./RegionPickers'));
 
 export default function RegionFields({ form }) {
   return (
-    <Suspense fallback={<Skeleton count={2} />}>
+    <Suspense fallback={<DownloadFallback count={2} />}>
       <RegionPickers form={form} />
     </Suspense>
   );

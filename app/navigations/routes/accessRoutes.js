@@ -1,6 +1,6 @@
-import { lazy } from 'react';
 import GuestJoinScreen from '../../screens/GuestJoinScreen';
 import WelcomeScreen from '../../screens/WelcomeScreen';
+import { createLazyComponent } from '../../services/lazyComponent';
 import { MEMBER_KINDS, STAFF_KINDS } from '../sessionKinds';
 
 export const ACCESS_ROUTES = [
@@ -10,14 +10,14 @@ export const ACCESS_ROUTES = [
     path: 'waiting',
     title: 'Waiting for reception',
     kinds: ['waitingGuest'],
-    component: lazy(() => import('../../screens/WaitingScreen')),
+    component: createLazyComponent(() => import('../../screens/WaitingScreen')),
   },
   {
     name: 'StayEnded',
     path: 'stay-ended',
     title: 'Your stay has ended',
     kinds: ['endedGuest'],
-    component: lazy(() => import('../../screens/StayEndedScreen')),
+    component: createLazyComponent(() => import('../../screens/StayEndedScreen')),
   },
   {
     name: 'GuestJoin',
@@ -31,14 +31,16 @@ export const ACCESS_ROUTES = [
     name: 'GuestDesk',
     path: 'guests',
     title: 'Guests',
+    tab: 'Profile',
     kinds: STAFF_KINDS,
-    component: lazy(() => import('../../screens/GuestDeskScreen')),
+    component: createLazyComponent(() => import('../../screens/GuestDeskScreen')),
   },
   {
     name: 'GuestAccess',
     path: 'guest-access',
     title: 'Guest access',
+    tab: 'Profile',
     kinds: ['owner'],
-    component: lazy(() => import('../../screens/GuestAccessScreen')),
+    component: createLazyComponent(() => import('../../screens/GuestAccessScreen')),
   },
 ];

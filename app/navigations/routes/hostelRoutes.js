@@ -1,4 +1,4 @@
-import { lazy } from 'react';
+import { createLazyComponent } from '../../services/lazyComponent';
 import { STAFF_KINDS } from '../sessionKinds';
 
 export const HOSTEL_ROUTES = [
@@ -7,41 +7,41 @@ export const HOSTEL_ROUTES = [
     path: 'create-hostel',
     title: 'Create hostel',
     kinds: ['account'],
-    component: lazy(() => import('../../screens/CreateHostelScreen')),
+    component: createLazyComponent(() => import('../../screens/CreateHostelScreen')),
   },
   {
     name: 'HostelEditor',
     path: 'hostel',
     title: 'Edit hostel',
     kinds: STAFF_KINDS,
-    component: lazy(() => import('../../screens/HostelEditorScreen')),
+    component: createLazyComponent(() => import('../../screens/HostelEditorScreen')),
   },
   {
     name: 'HostelDetails',
     path: 'hostel/details',
     title: 'Name and address',
     kinds: STAFF_KINDS,
-    component: lazy(() => import('../../screens/HostelDetailsScreen')),
+    component: createLazyComponent(() => import('../../screens/HostelDetailsScreen')),
   },
   {
     name: 'HostelContacts',
     path: 'hostel/contacts',
     title: 'Contacts',
     kinds: STAFF_KINDS,
-    component: lazy(() => import('../../screens/HostelContactsScreen')),
+    component: createLazyComponent(() => import('../../screens/HostelContactsScreen')),
   },
   {
     name: 'HostelLinks',
     path: 'hostel/links',
     title: 'Reservations and reviews',
     kinds: STAFF_KINDS,
-    component: lazy(() => import('../../screens/HostelLinksScreen')),
+    component: createLazyComponent(() => import('../../screens/HostelLinksScreen')),
   },
   {
     name: 'HostelGuide',
     path: 'hostel/guide',
     title: 'House guide',
     kinds: STAFF_KINDS,
-    component: lazy(() => import('../../screens/HostelGuideScreen')),
+    component: createLazyComponent(() => import('../../screens/HostelGuideScreen')),
   },
 ];

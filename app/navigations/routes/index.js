@@ -6,7 +6,10 @@ import { PEOPLE_ROUTES } from './peopleRoutes';
 import { SIGNUP_ROUTES } from './signupRoutes';
 import { STAFF_ROUTES } from './staffRoutes';
 
-/** Stack screens, as `{ name, path, title, kinds, component }`. `kinds` lists the session kinds that may open one. */
+/**
+ * Stack screens, as `{ name, path, title, tab?, kinds, component }`. `kinds` lists the session kinds that may
+ * open one. `tab` is the tab under it after a link or a reload, and defaults to Info.
+ */
 export const STACK_ROUTES = [
   ...ACCESS_ROUTES,
   ...STAFF_ROUTES,

@@ -1,4 +1,4 @@
-import { lazy } from 'react';
+import { createLazyComponent } from '../../services/lazyComponent';
 import { STAFF_KINDS } from '../sessionKinds';
 
 export const MAP_ROUTES = [
@@ -6,7 +6,8 @@ export const MAP_ROUTES = [
     name: 'PlaceEditor',
     path: 'place-editor',
     title: 'Place',
+    tab: 'Map',
     kinds: STAFF_KINDS,
-    component: lazy(() => import('../../screens/PlaceEditorScreen')),
+    component: createLazyComponent(() => import('../../screens/PlaceEditorScreen')),
   },
 ];

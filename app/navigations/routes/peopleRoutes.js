@@ -1,4 +1,4 @@
-import { lazy } from 'react';
+import { createLazyComponent } from '../../services/lazyComponent';
 import { MEMBER_KINDS, STAFF_KINDS } from '../sessionKinds';
 
 export const PEOPLE_ROUTES = [
@@ -6,35 +6,40 @@ export const PEOPLE_ROUTES = [
     name: 'ProfileEditor',
     path: 'edit-profile',
     title: 'Edit profile',
+    tab: 'Profile',
     kinds: MEMBER_KINDS,
-    component: lazy(() => import('../../screens/ProfileEditorScreen')),
+    component: createLazyComponent(() => import('../../screens/ProfileEditorScreen')),
   },
   {
     name: 'WhosHere',
     path: 'whos-here',
     title: 'Who’s here',
+    tab: 'Chat',
     kinds: MEMBER_KINDS,
-    component: lazy(() => import('../../screens/WhosHereScreen')),
+    component: createLazyComponent(() => import('../../screens/WhosHereScreen')),
   },
   {
     name: 'BlockedGuests',
     path: 'blocked-guests',
     title: 'Blocked guests',
+    tab: 'Profile',
     kinds: ['guest'],
-    component: lazy(() => import('../../screens/BlockedGuestsScreen')),
+    component: createLazyComponent(() => import('../../screens/BlockedGuestsScreen')),
   },
   {
     name: 'Reports',
     path: 'reports',
     title: 'Reports',
+    tab: 'Profile',
     kinds: STAFF_KINDS,
-    component: lazy(() => import('../../screens/ReportsScreen')),
+    component: createLazyComponent(() => import('../../screens/ReportsScreen')),
   },
   {
     name: 'BlockedWords',
     path: 'blocked-words',
     title: 'Blocked words',
+    tab: 'Profile',
     kinds: STAFF_KINDS,
-    component: lazy(() => import('../../screens/BlockedWordsScreen')),
+    component: createLazyComponent(() => import('../../screens/BlockedWordsScreen')),
   },
 ];

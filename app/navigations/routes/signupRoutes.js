@@ -1,4 +1,4 @@
-import { lazy } from 'react';
+import { createLazyComponent } from '../../services/lazyComponent';
 import { STAFF_KINDS } from '../sessionKinds';
 
 export const SIGNUP_ROUTES = [
@@ -6,7 +6,8 @@ export const SIGNUP_ROUTES = [
     name: 'Signups',
     path: 'activities/:activityId/signups',
     title: 'Sign-ups',
+    tab: 'Activities',
     kinds: STAFF_KINDS,
-    component: lazy(() => import('../../screens/SignupsScreen')),
+    component: createLazyComponent(() => import('../../screens/SignupsScreen')),
   },
 ];

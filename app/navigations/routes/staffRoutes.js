@@ -1,4 +1,4 @@
-import { lazy } from 'react';
+import { createLazyComponent } from '../../services/lazyComponent';
 import { MEMBER_KINDS } from '../sessionKinds';
 
 // A guest who becomes a volunteer opens the invite link on a device that still has their stay.
@@ -10,14 +10,14 @@ export const STAFF_ROUTES = [
     path: 'staff-sign-in',
     title: 'Staff sign-in',
     kinds: KINDS_WITHOUT_ACCOUNT,
-    component: lazy(() => import('../../screens/StaffSignInScreen')),
+    component: createLazyComponent(() => import('../../screens/StaffSignInScreen')),
   },
   {
     name: 'StaffSignUp',
     path: 'staff-sign-up',
     title: 'Create your account',
     kinds: KINDS_WITHOUT_ACCOUNT,
-    component: lazy(() => import('../../screens/StaffSignUpScreen')),
+    component: createLazyComponent(() => import('../../screens/StaffSignUpScreen')),
   },
   {
     name: 'NewPassword',
@@ -26,20 +26,22 @@ export const STAFF_ROUTES = [
     // An emailed link opens in whichever session the browser has, even one that then proves to have ended.
     kinds: ['signedOut', 'waitingGuest', 'endedGuest', 'account', ...MEMBER_KINDS],
     survivesSessionChange: true,
-    component: lazy(() => import('../../screens/NewPasswordScreen')),
+    component: createLazyComponent(() => import('../../screens/NewPasswordScreen')),
   },
   {
     name: 'StaffManagement',
     path: 'staff',
     title: 'Staff',
+    tab: 'Profile',
     kinds: ['owner'],
-    component: lazy(() => import('../../screens/StaffManagementScreen')),
+    component: createLazyComponent(() => import('../../screens/StaffManagementScreen')),
   },
   {
     name: 'Insights',
     path: 'insights',
     title: 'Insights',
+    tab: 'Profile',
     kinds: ['owner'],
-    component: lazy(() => import('../../screens/InsightsScreen')),
+    component: createLazyComponent(() => import('../../screens/InsightsScreen')),
   },
 ];

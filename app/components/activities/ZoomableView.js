@@ -1,12 +1,11 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import Photo from '../Photo';
 
 const MAX_SCALE = 4;
 
-/** A window-sized photo that magnifies around the fingers during a pinch, and returns on release. */
-export default function ZoomablePhoto({ url, label }) {
+/** A window-sized view that magnifies around the fingers during a pinch, and returns on release. */
+export default function ZoomableView({ children }) {
   const { width, height } = useWindowDimensions();
   const scale = useSharedValue(1);
   const focalOffset = useSharedValue({ x: 0, y: 0 });
@@ -27,9 +26,7 @@ export default function ZoomablePhoto({ url, label }) {
   return (
     <GestureDetector gesture={pinch} touchAction="pan-x">
       <View collapsable={false} style={styles.frame}>
-        <Animated.View style={[styles.fill, zoomStyle]}>
-          <Photo url={url} size="full" label={label} contentFit="contain" style={styles.fill} />
-        </Animated.View>
+        <Animated.View style={[styles.fill, zoomStyle]}>{children}</Animated.View>
       </View>
     </GestureDetector>
   );

@@ -1,0 +1,56 @@
+import { expect, getButton, getField, openTab, test } from '../support/browserTest.js';
+import { createHostel } from '../support/factories.js';
+
+/** Presses the browser's Back button. `page.goBack` would wait for a navigation that the app may cancel. */
+async function pressBrowserBack(page) {
+  const session = await page.context().newCDPSession(page);
+  const { entries, currentIndex } = await session.send('Page.getNavigationHistory');
+  await session.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+}
+
+test('Back closes a sheet, then asks about the form, and the focus returns each time', async ({
+  server,
+  openApp,
+}) => {
+  const { owner } = await createHostel(server);
+  const page = await openApp(owner, 'activities');
+  await getButton(page, 'New activity').first().press('Enter');
+  await getField(page, 'Title').fill('Quiz night');
+  await getButton(page, 'Add photo').press('Enter');
+  await expect(getButton(page, 'Close')).toBeFocused();
+
+  await pressBrowserBack(page);
+  await expect(getButton(page, 'Add photo')).toBeFocused();
+
+  await pressBrowserBack(page);
+  await expect(getButton(page, 'Discard')).toBeVisible();
+  await expect(page).toHaveURL(/activity-editor$/);
+
+  await getButton(page, 'Discard').press('Enter');
+  await expect(page).toHaveURL(/activities$/);
+  await expect(getButton(page, 'New activity').first()).toBeFocused();
+});
+
+test('a sign-out reaches the other tabs, and Back stays on Welcome', async ({ server, openApp }) => {
+  const { owner } = await createHostel(server);
+  const page = await openApp(owner);
+  const otherPage = await page.context().newPage();
+  await otherPage.goto(page.url());
+  await openTab(otherPage, 'Profile');
+
+  await getButton(otherPage, 'Sign out').click();
+  await getButton(otherPage, 'Yes, sign out').click();
+  await expect(getButton(page, 'Staff sign-in')).toBeVisible();
+
+  await otherPage.goBack();
+  await expect(otherPage).toHaveURL(/welcome$/);
+});
+
+test('a screen whose download failed opens on a retry', async ({ openApp }) => {
+  const page = await openApp(null);
+  await page.route('**/StaffSignInScreen-*.js', (route) => route.abort(), { times: 1 });
+
+  await getButton(page, 'Staff sign-in').click();
+
+  await expect(getField(page, 'Email')).toBeVisible();
+});
