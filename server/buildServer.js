@@ -53,6 +53,8 @@ export async function buildServer({ logOptions, ...dependencies }) {
   const server = Fastify({
     bodyLimit: MAX_JSON_BODY_BYTES,
     trustProxy: settings.trustProxy,
+    // A proxy can send one more request on an open connection during shutdown. It is served, not refused.
+    return503OnClosing: false,
     ...createLoggingOptions(logOptions),
   });
   const context = { ...dependencies, tokens: createTokenService(dependencies), log: server.log };

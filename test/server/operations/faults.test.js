@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { spawnSync } from 'node:child_process';
+import { connect } from 'node:net';
+import { text as readText } from 'node:stream/consumers';
 import { afterEach, beforeEach, test } from 'node:test';
 import { MINUTE_MS } from '@bunkside/rules/time.js';
 import { runAdminQuery } from '../../../dev/localDatabase.js';
@@ -163,6 +165,19 @@ test('SIGTERM finishes the request in progress and exits with 0', async () => {
   lockHolder.release(true);
 
   assert.deepEqual([closeCode, (await response).status, await exitCode], [1012, 201, 0]);
+});
+
+test('a request that arrives on an open connection during shutdown is served', async () => {
+  const { hostname, port } = new URL(deployment.url);
+  const socket = connect(port, hostname);
+  socket.write('GET /health HTTP/1.1\r\n');
+  const { ana } = await createChatRoom(deployment);
+  serverProcess.kill('SIGTERM');
+  await ana.chat.closed;
+
+  socket.write(`Host: ${hostname}\r\n\r\n`);
+
+  assert.match(await readText(socket), /^HTTP\/1.1 200/);
 });
 
 test('a flooding socket is dropped while others keep chatting', async () => {
