@@ -64,10 +64,15 @@ function formatList(items) {
   return items.length === 1 ? items[0] : `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
 }
 
-/** Returns "You both like Hiking and Food. You’re both heading to Porto." */
+/** A custom interest keeps its case, since it may be a proper noun. */
+function formatInterestInSentence(interest) {
+  return includesTag(INTERESTS, interest) ? interest.toLowerCase() : interest;
+}
+
+/** Returns "You both like hiking and food. You’re both heading to Porto." */
 export function describeSharedTags({ interests, destinations }) {
   const sentences = [
-    interests.length > 0 && `You both like ${formatList(interests)}.`,
+    interests.length > 0 && `You both like ${formatList(interests.map(formatInterestInSentence))}.`,
     destinations.length > 0 && `You’re both heading to ${formatList(destinations)}.`,
   ];
   return sentences.filter(Boolean).join(' ');

@@ -95,7 +95,7 @@ describe('shared tags', () => {
   test('the description names each shared tag', () => {
     assert.equal(
       describeSharedTags({ interests: ['Art', 'Food', 'Yoga'], destinations: ['Porto'] }),
-      'You both like Art, Food and Yoga. You’re both heading to Porto.',
+      'You both like art, food and yoga. You’re both heading to Porto.',
     );
   });
 
