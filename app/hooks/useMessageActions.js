@@ -6,21 +6,25 @@ import { callChatEndpoint } from '../services/api/chatApi';
 import { confirmAction } from '../services/confirm';
 import { showToast } from '../services/toast';
 import { refreshStaleHistory } from '../store/chat/history';
+import { saveReaction } from '../store/chat/reactions';
 import { useSession } from './useSession';
 
 export const PIN_EXPLANATION = `It will be pinned for everyone for ${PIN_DURATION_MS / HOUR_MS} hours.`;
 
-const DELETE_CONFIRMATION = {
-  title: 'Delete this message?',
-  message: 'It disappears for everyone, and can’t be brought back.',
-  confirmLabel: 'Delete message',
-  destructive: true,
-};
 const BROADCAST_CONFIRMATION = {
   title: 'Make this a broadcast?',
   message: PIN_EXPLANATION,
   confirmLabel: 'Broadcast',
 };
+
+export function confirmMessageDeletion() {
+  return confirmAction({
+    title: 'Delete this message?',
+    message: 'It disappears from the chat, and can’t be brought back.',
+    confirmLabel: 'Delete for everyone',
+    destructive: true,
+  });
+}
 
 /** Returns the server actions on a message. The object is stable, so passing it to rows re-renders none. */
 export function useMessageActions() {
@@ -29,21 +33,25 @@ export function useMessageActions() {
 
   return useMemo(() => {
     // The result arrives as a socket event, or with the refreshed history while the socket is down.
-    function callEndpoint(endpointName, argument) {
-      return dispatch(callChatEndpoint(endpointName, argument)).then(
+    function handleResponse(response) {
+      return response.then(
         () => dispatch(refreshStaleHistory()),
         (error) => showToast(error.message),
       );
     }
+    const callEndpoint = (endpointName, id) => handleResponse(dispatch(callChatEndpoint(endpointName, id)));
+
     return {
-      toggleReaction: ({ id, reactions }, emoji) =>
-        callEndpoint('setReaction', { id, emoji: reactions[viewerId] === emoji ? null : emoji }),
+      toggleReaction({ id: messageId, reactions }, pressedEmoji) {
+        const emoji = reactions[viewerId] === pressedEmoji ? null : pressedEmoji;
+        return handleResponse(dispatch(saveReaction({ messageId, personId: viewerId, emoji })).unwrap());
+      },
       unpinMessage: ({ id }) => callEndpoint('unpinMessage', id),
       async broadcastMessage({ id }) {
         if (await confirmAction(BROADCAST_CONFIRMATION)) await callEndpoint('broadcastMessage', id);
       },
       async deleteMessage({ id }) {
-        if (await confirmAction(DELETE_CONFIRMATION)) await callEndpoint('deleteMessage', id);
+        if (await confirmMessageDeletion()) await callEndpoint('deleteMessage', id);
       },
     };
   }, [dispatch, viewerId]);

@@ -60,7 +60,7 @@ export default function ChatRoomScreen({ navigation }) {
           onClose={closeSheet}
         />
       )}
-      {sheet.name === 'report' && <ReportSheet visible messageId={sheet.messageId} onClose={closeSheet} />}
+      {sheet.name === 'report' && <ReportSheet messageId={sheet.messageId} onClose={closeSheet} />}
       {sheet.name === 'profile' && <GuestPreviewSheet guestId={sheet.guestId} onClose={closeSheet} />}
     </Screen>
   );

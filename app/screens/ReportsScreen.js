@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import EmptyState from '../components/EmptyState';
 import GuestPreviewSheet from '../components/Modal/GuestPreviewSheet';
 import QueryState from '../components/QueryState';
+import ResultList from '../components/ResultList';
 import ReportCard from '../components/safety/ReportCard';
 import Screen from '../components/Screen';
 import Skeleton from '../components/Skeleton';
@@ -30,7 +30,7 @@ export default function ReportsScreen() {
       );
     }
     return (
-      <FlashList
+      <ResultList
         data={reports}
         keyExtractor={(report) => report.id}
         contentContainerStyle={{ paddingBottom: bottomInset + SPACING.xxl }}

@@ -1,6 +1,7 @@
 import { createSlice, isAnyOf, original } from '@reduxjs/toolkit';
 import { applyEvents, removeConfirmedFromOutbox } from './chat/events';
 import { loadLatestMessages, loadOlderMessages, mergeLatestPage, mergeOlderPage } from './chat/history';
+import { addPendingReaction, confirmReaction, removePendingReaction, saveReaction } from './chat/reactions';
 import { findUnreadBoundary, updateReadPosition } from './chat/readPosition';
 
 const MAX_PERSISTED_MESSAGES = 100;
@@ -13,6 +14,9 @@ const initialState = {
   pinned: [],
   /** Own messages that the server has not confirmed. A refused one has an `error`. */
   outbox: [],
+  /** Own reactions that the server has not confirmed, by message id. */
+  pendingReactions: {},
+  /** After "Say hi" it also has `greeting`: the generated text, which the next greeting may replace. */
   draft: EMPTY_DRAFT,
   /** The replay position: the last event received, sent as `after` on reconnecting. */
   seq: null,
@@ -83,6 +87,11 @@ export const chatSlice = createSlice({
     updateDraft(state, { payload: changes }) {
       Object.assign(state.draft, changes);
     },
+    startGreeting({ draft }, { payload: greeting }) {
+      const hasTypedText = draft.body.trim() !== '' && draft.body !== draft.greeting;
+      if (!hasTypedText) draft.body = greeting;
+      draft.greeting = greeting;
+    },
     enqueueMessage(state, { payload: entry }) {
       state.outbox.push({ ...entry, error: null });
       state.draft = EMPTY_DRAFT;
@@ -104,6 +113,9 @@ export const chatSlice = createSlice({
     builder
       .addCase(loadLatestMessages.fulfilled, createPageReducer(mergeLatestPage))
       .addCase(loadOlderMessages.fulfilled, createPageReducer(mergeOlderPage))
+      .addCase(saveReaction.pending, addPendingReaction)
+      .addCase(saveReaction.fulfilled, confirmReaction)
+      .addCase(saveReaction.rejected, removePendingReaction)
       .addMatcher(isAnyOf(loadLatestMessages.pending, loadOlderMessages.pending), (state, { meta }) => {
         state.request = { id: meta.requestId, hasReplayPosition: state.seq !== null, events: [] };
       })
@@ -125,6 +137,7 @@ export const {
   setReading,
   resetDivider,
   updateDraft,
+  startGreeting,
   enqueueMessage,
   failMessage,
   retryMessage,

@@ -4,6 +4,7 @@ import {
   chooseMessageOption,
   getMessage,
   insertMessage,
+  longPressMessage,
   scrollChat,
   sendMessage,
 } from '../support/chatSteps.js';
@@ -39,7 +40,8 @@ test('two guests talk live, with a reaction and a reply', async ({ server, openA
   const [anaPage, benPage] = await Promise.all([openApp(ana, 'chat'), openApp(ben, 'chat')]);
 
   await sendMessage(anaPage, 'Sintra tomorrow?');
-  await chooseMessageOption(benPage, 'Sintra tomorrow?', 'React with 🙋');
+  await longPressMessage(benPage, 'Sintra tomorrow?');
+  await getButton(benPage, 'React with 🙋').click();
   await expect(getButton(anaPage, '🙋 1 reaction')).toBeVisible();
 
   await chooseMessageOption(benPage, 'Sintra tomorrow?', 'Reply');
@@ -86,7 +88,7 @@ test('staff mark a guest’s message as a broadcast, unpin it and delete it', as
   await chooseMessageOption(staffPage, 'Found a passport', 'Unpin');
   await expect(getButton(guestPage, /Pinned broadcast/)).toHaveCount(0);
   await chooseMessageOption(staffPage, 'Found a passport', 'Delete');
-  await getButton(staffPage, 'Delete message').click();
+  await getButton(staffPage, 'Delete for everyone').click();
   await expect(guestPage.getByText('No messages yet')).toBeVisible();
 });
 
@@ -136,6 +138,20 @@ test('neither an older page nor a new message moves what is being read', async (
 
   await getButton(page, 'Jump to latest, 1 new').click();
   await expect(getMessage(page, 'Dinner, anyone?')).toBeInViewport({ ratio: 1 });
+});
+
+test('the Tab key follows the visual order of recycled rows', async ({ server, openApp }) => {
+  const { ana, postAsBen } = await createRoom(server);
+  await postNumberedMessages(postAsBen, 60);
+  const page = await openApp(ana, 'chat');
+  const getOptionsButton = (number) => getButton(getMessage(page, `Note ${number}.`), /^Options/);
+
+  await getOptionsButton(60).focus();
+  for (let number = 59; number >= 20; number -= 1) {
+    await expect(getOptionsButton(number)).toBeAttached();
+    await page.keyboard.press('Shift+Tab');
+    await expect(getOptionsButton(number)).toBeFocused();
+  }
 });
 
 test('the tab counts unread messages, and the draft persists across tabs and a reload', async ({

@@ -227,6 +227,48 @@ describe('messages', () => {
   });
 });
 
+describe('reactions', () => {
+  const REACTION_ROUTE = 'PUT /messages/message-1/reaction';
+  const createPendingResponse = () => new Promise(() => {});
+
+  async function reactToMessage(response) {
+    const api = await renderChat({ routes: { [REACTION_ROUTE]: response } });
+    await pressButton('Options for Ben’s message');
+    await pressButton('React with 👍');
+    return api;
+  }
+
+  test('a reaction shows before the server answers', async () => {
+    await reactToMessage(createPendingResponse);
+    expect(screen.getByText('👍 1')).toBeOnTheScreen();
+  });
+
+  test('a pending reaction adds to one that arrives meanwhile', async () => {
+    await reactToMessage(createPendingResponse);
+    const message = createMessage(1, { reactions: { cleo: '👍' } });
+    await fakeChatServer.emitFrames({ type: 'message:update', seq: 2, message });
+    expect(screen.getByText('👍 2')).toBeOnTheScreen();
+  });
+
+  test('a saved reaction stays until its event arrives', async () => {
+    await reactToMessage({});
+    await advanceTime(1000);
+    expect(screen.getByText('👍 1')).toBeOnTheScreen();
+  });
+
+  test('a refused reaction is removed', async () => {
+    await reactToMessage(() => Promise.reject({ status: 403, code: 'muted', message: 'You are muted' }));
+    await advanceTime(1000);
+    expect(screen.queryByText('👍 1')).toBeNull();
+  });
+
+  test('pressing an own reaction removes it', async () => {
+    const api = await reactToMessage({});
+    await pressButton('👍 1 reaction');
+    expect(api.findRequests(REACTION_ROUTE).map(({ body }) => body.emoji)).toEqual(['👍', null]);
+  });
+});
+
 describe('screen readers', () => {
   const { announceForAccessibilityWithOptions } = AccessibilityInfo;
 

@@ -11,6 +11,7 @@ import {
   receiveChatEvents,
   resetDivider,
   setReading,
+  startGreeting,
   updateDraft,
 } from '../../app/store/chatSlice';
 import {
@@ -300,4 +301,16 @@ describe('text', () => {
     ['12', false],
     ['Hi 👋', false],
   ])('isShortEmojiText(%s) is %s', (text, expected) => expect(isShortEmojiText(text)).toBe(expected));
+});
+
+describe('greetings', () => {
+  test('a greeting replaces an unedited greeting', () => {
+    const state = reduceActions(undefined, startGreeting('Hi Ben! '), startGreeting('Hi Cleo! '));
+    expect(state.draft.body).toBe('Hi Cleo! ');
+  });
+
+  test('a greeting keeps typed text', () => {
+    const state = reduceActions(undefined, updateDraft({ body: 'Dinner?' }), startGreeting('Hi Cleo! '));
+    expect(state.draft.body).toBe('Dinner?');
+  });
 });

@@ -177,6 +177,18 @@ describe('safety screens', () => {
     expect(api.findRequests(route)).toHaveLength(1);
   });
 
+  test('a guest reports someone whom they have blocked', async () => {
+    const api = await renderApp({
+      me: GUEST,
+      path: 'blocked-guests',
+      routes: { 'GET /blocks': [BEN], 'POST /reports': {} },
+    });
+    await pressButton('Report Ben');
+    fireEvent.press(await screen.findByRole('radio', { name: 'Spam or a scam' }));
+    await pressButton('Send report');
+    expect(listRequestBodies(api, 'POST /reports')).toMatchObject([{ guestId: BEN.id, reason: 'spam' }]);
+  });
+
   test('deleting a reported message resolves the report', async () => {
     const route = `POST /reports/${REPORT.id}/resolve`;
     const api = await renderApp({
@@ -185,7 +197,7 @@ describe('safety screens', () => {
       routes: { 'GET /reports': [REPORT], [route]: null },
     });
     await pressButton('Delete message');
-    await pressButton('Delete');
+    await pressButton('Delete for everyone');
     expect(listRequestBodies(api, route)).toEqual([{ deleteMessage: true }]);
   });
 

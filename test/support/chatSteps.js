@@ -37,3 +37,15 @@ export async function scrollChat(page, deltaY) {
   await page.getByTestId('chat-list').hover();
   await page.mouse.wheel(0, deltaY);
 }
+
+/** Touches the message until its menu opens, then ends the touch. */
+export async function longPressMessage(page, body) {
+  const text = getMessage(page, body).getByText(body, { exact: true });
+  await text.hover();
+  const { x, y, width, height } = await text.boundingBox();
+  const devtools = await page.context().newCDPSession(page);
+  const touchPoints = [{ x: x + width / 2, y: y + height / 2 }];
+  await devtools.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints });
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await devtools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}

@@ -41,7 +41,7 @@ function OpenPreviewSheet({ guestId, onClose }) {
     );
   }
 
-  if (isReporting) return <ReportSheet visible guestId={guestId} onClose={() => setIsReporting(false)} />;
+  if (isReporting) return <ReportSheet guestId={guestId} onClose={() => setIsReporting(false)} />;
   return (
     <Sheet visible title="Guest profile" footer={renderActions()} onClose={onClose}>
       {isUnavailable ? (

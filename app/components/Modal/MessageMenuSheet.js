@@ -6,6 +6,7 @@ import { useBlockGuest } from '../../hooks/useBlockGuest';
 import { useMessageActions } from '../../hooks/useMessageActions';
 import { useSession } from '../../hooks/useSession';
 import { copyText } from '../../services/clipboard';
+import { selectDisplayedMessages } from '../../store/chat/selectors';
 import { updateDraft } from '../../store/chatSlice';
 import { hasGuestProfile } from '../chat/AuthorAvatar';
 import Quote from '../chat/Quote';
@@ -17,7 +18,9 @@ import Sheet from './Sheet';
 export default function MessageMenuSheet({ messageId, isPinned, onReport, onClose }) {
   const dispatch = useDispatch();
   const { id: viewerId, isStaff } = useSession();
-  const message = useSelector((state) => state.chat.messages.findLast(({ id }) => id === messageId));
+  const message = useSelector((state) =>
+    selectDisplayedMessages(state).findLast(({ id }) => id === messageId),
+  );
   const { toggleReaction, broadcastMessage, unpinMessage, deleteMessage } = useMessageActions();
   const blockGuest = useBlockGuest();
   const [closeAndRun] = useAction((action) => {

@@ -7,12 +7,8 @@ import Notice from '../Notice';
 import ReasonField from '../safety/ReasonField';
 import FormSheet from './FormSheet';
 
-/** Reports a message (`messageId`) or a profile (`guestId`) to staff. For guests only. */
-export default function ReportSheet({ visible, ...props }) {
-  return visible ? <OpenReportSheet {...props} /> : null;
-}
-
-function OpenReportSheet({ messageId, guestId, onClose }) {
+/** Reports a message (`messageId`) or a profile (`guestId`) to staff. For guests only. It is open while mounted. */
+export default function ReportSheet({ messageId, guestId, onClose }) {
   const [createReport] = safetyApi.useCreateReportMutation();
   const form = useAppForm({
     schema: reportSchema,
@@ -31,11 +27,11 @@ function OpenReportSheet({ messageId, guestId, onClose }) {
       submitLabel="Send report"
       onClose={onClose}
     >
+      <ReasonField form={form} name="reason" label="What’s wrong?" />
       <Notice
         icon="shield-lock-outline"
         message="They never find out who reported them. If anyone is in danger, go to reception now."
       />
-      <ReasonField form={form} name="reason" label="What’s wrong?" />
       <TextField form={form} name="note" label="Anything to add? (optional)" multiline />
     </FormSheet>
   );

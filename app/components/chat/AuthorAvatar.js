@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, TOUCH_TARGET_SIZE } from '../../constants/layout';
 import Avatar from '../Avatar';
+import IconDisc from '../IconDisc';
 import Touchable from '../Touchable';
 
 /** Returns true unless the author is staff, the system, or a guest who deleted their data. */
@@ -10,7 +11,12 @@ export function hasGuestProfile({ authorRole, authorId }) {
 
 export default function AuthorAvatar({ message, onOpenProfile }) {
   const { authorId, authorName, authorPhotoUrl } = message;
-  const avatar = <Avatar id={authorId} name={authorName} photoUrl={authorPhotoUrl} />;
+  const avatar =
+    authorId === null ? (
+      <IconDisc icon="account-outline" tone="muted" />
+    ) : (
+      <Avatar id={authorId} name={authorName} photoUrl={authorPhotoUrl} />
+    );
   if (!hasGuestProfile(message)) return <View style={styles.frame}>{avatar}</View>;
   return (
     <Touchable

@@ -1,5 +1,6 @@
 import { MAX_MESSAGE_LENGTH } from '@bunkside/rules/chat.js';
 import { countCodePoints, formatCount } from '@bunkside/rules/text.js';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
@@ -29,10 +30,12 @@ export default function Composer({ now }) {
   const dispatch = useDispatch();
   const bottomInset = useBottomInset();
   const { isStaff } = useSession();
-  const { body, broadcast, replyTo } = useSelector((state) => state.chat.draft);
+  const { body, broadcast, replyTo, greeting } = useSelector((state) => state.chat.draft);
   const restriction = useSendRestriction(now);
   const wasRestricted = useDebouncedValue(restriction !== null, RESTRICTION_HINT_DELAY_MS);
-  const inputRef = useFocusOnReply(replyTo?.id);
+  const inputRef = useRef(null);
+  useFocusOnChange(inputRef, replyTo?.id);
+  useFocusOnChange(inputRef, greeting);
 
   const remainingLength = MAX_MESSAGE_LENGTH - countCodePoints(body.trim());
   const canSend = restriction === null && body.trim() !== '' && remainingLength >= 0;
@@ -96,16 +99,16 @@ export default function Composer({ now }) {
   );
 }
 
-/** Returns the input's ref, and focuses the input when a reply starts. A reply restored at start-up does not. */
-function useFocusOnReply(replyToId) {
-  const inputRef = useRef(null);
-  const previousIdRef = useRef(replyToId);
+/** Focuses the input when `value` changes to a non-empty value. A value restored at start-up is not a change. */
+function useFocusOnChange(inputRef, value) {
+  const isScreenFocused = useIsFocused();
+  const previousValueRef = useRef(value);
   useEffect(() => {
-    const hasReplyStarted = Boolean(replyToId) && replyToId !== previousIdRef.current;
-    previousIdRef.current = replyToId;
-    if (hasReplyStarted) waitForSheetDismissal().then(() => inputRef.current?.focus());
-  }, [replyToId]);
-  return inputRef;
+    if (!isScreenFocused) return;
+    const shouldFocus = Boolean(value) && value !== previousValueRef.current;
+    previousValueRef.current = value;
+    if (shouldFocus) waitForSheetDismissal().then(() => inputRef.current?.focus());
+  }, [inputRef, isScreenFocused, value]);
 }
 
 function LengthHint({ remainingLength }) {

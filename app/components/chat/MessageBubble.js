@@ -1,6 +1,7 @@
 import { getTimePart } from '@bunkside/rules/time.js';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../constants/layout';
+import { useLongPress } from '../../hooks/useLongPress';
 import { createThemedStyles } from '../../hooks/useTheme';
 import AppText from '../AppText';
 import Icon from '../Icon';
@@ -21,6 +22,7 @@ export default function MessageBubble({ message, isOwn, handlers }) {
   const styles = useStyles();
   const hasPrimaryBackground = isOwn && !message.broadcast && !message.error;
   const openMenu = message.id ? () => handlers.openMenu(message.id) : undefined;
+  const longPressProps = useLongPress(openMenu);
   const bubbleStyle = [
     styles.bubble,
     isOwn ? styles.own : styles.other,
@@ -33,7 +35,7 @@ export default function MessageBubble({ message, isOwn, handlers }) {
       accessible={false}
       tabIndex={-1}
       onPress={openMenu}
-      onLongPress={openMenu}
+      {...longPressProps}
       style={({ pressed }) => [bubbleStyle, pressed && styles.pressed]}
     >
       {/* A button may not contain links, so keyboards and screen readers get this one, behind the content. */}

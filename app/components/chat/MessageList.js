@@ -15,6 +15,7 @@ import { KeyboardChatScrollView } from '../../services/keyboard';
 import { showToast } from '../../services/toast';
 import { loadOlderMessages } from '../../store/chat/history';
 import { enqueueMessage } from '../../store/chatSlice';
+import ListCell from '../ListCell';
 import DayPill from './DayPill';
 import HistoryStart from './HistoryStart';
 import JumpToLatestButton from './JumpToLatestButton';
@@ -88,6 +89,7 @@ export default function MessageList({ rows, now, onOpenSheet }) {
         testID="chat-list"
         data={data}
         renderItem={renderRow}
+        CellRendererComponent={ListCell}
         keyExtractor={({ key }) => key}
         getItemType={({ type }) => type}
         initialScrollIndex={dividerIndex === -1 ? undefined : dividerIndex}

@@ -2,6 +2,7 @@ import { getTimePart } from '@bunkside/rules/time.js';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/layout';
+import { useLongPress } from '../../hooks/useLongPress';
 import { useTheme } from '../../hooks/useTheme';
 import AppText from '../AppText';
 import Badge from '../Badge';
@@ -23,11 +24,12 @@ function NoticeRow({ message, handlers }) {
   const { kind, activityId, forYou } = message.notice;
   const { title, icon, tone } = APPEARANCES_BY_KIND[kind];
   const openMenu = () => handlers.openMenu(message.id);
+  const longPressProps = useLongPress(openMenu);
   return (
     <Card
       padded={false}
       onPress={activityId ? () => handlers.openActivity(activityId) : openMenu}
-      onLongPress={openMenu}
+      {...longPressProps}
       style={[styles.card, { borderColor: forYou ? colors[tone] : colors.transparent }]}
     >
       <IconDisc icon={icon} tone={tone} />

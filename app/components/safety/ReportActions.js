@@ -1,4 +1,5 @@
 import { useAction } from '../../hooks/useAction';
+import { confirmMessageDeletion } from '../../hooks/useMessageActions';
 import { useMuteGuest } from '../../hooks/useMuteGuest';
 import { useRemoveGuest } from '../../hooks/useRemoveGuest';
 import { safetyApi } from '../../services/api/safetyApi';
@@ -11,15 +12,6 @@ function confirmDismissal() {
     title: 'Dismiss this report?',
     message: 'It leaves the list, and nothing else changes.',
     confirmLabel: 'Dismiss',
-  });
-}
-
-function confirmMessageDeletion() {
-  return confirmAction({
-    title: 'Delete this message?',
-    message: 'It disappears from the chat for everyone.',
-    confirmLabel: 'Delete',
-    destructive: true,
   });
 }
 

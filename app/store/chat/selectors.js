@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { selectSession } from '../sessionSlice';
+import { applyReaction } from './reactions';
 import { buildChatRows } from './rows';
 
 const selectMessages = (state) => state.chat.messages;
@@ -14,9 +15,19 @@ export const selectUnreadCount = createSelector(
     messages.filter(({ seq, authorId }) => seq > readSeq && authorId !== viewerId).length,
 );
 
+/** Selects the stored messages with the viewer's pending reactions applied. */
+export const selectDisplayedMessages = createSelector(
+  [selectMessages, (state) => state.chat.pendingReactions],
+  (messages, pendingReactions) =>
+    messages.map((message) => {
+      const reaction = pendingReactions[message.id];
+      return reaction ? applyReaction(message, reaction) : message;
+    }),
+);
+
 export const selectChatRows = createSelector(
   [
-    selectMessages,
+    selectDisplayedMessages,
     (state) => state.chat.outbox,
     (state) => state.chat.hasOlder,
     (state) => state.chat.pageStartSeq,
