@@ -11,10 +11,12 @@ import SessionEffects from './components/SessionEffects';
 import { FONT_ASSETS } from './constants/typography';
 import { ThemeProvider } from './hooks/useTheme';
 import AppStack from './navigations/AppStack';
+import { retryFailedFonts } from './services/browserPage';
 import { KeyboardProvider } from './services/keyboard';
 import { createStore } from './store/createStore';
 
 SplashScreen.preventAutoHideAsync();
+retryFailedFonts();
 
 export default function App() {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);

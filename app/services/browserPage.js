@@ -1,4 +1,4 @@
-// Phones have no page to reload, no second tab and no tab order, and their Modal handles the back button.
+// Phones have no page history, reload, second tab or font download. See browserPage.web.js.
 
 const ignoreCall = () => {};
 
@@ -6,3 +6,4 @@ export const interceptHistoryNavigation = ignoreCall;
 export const confirmBeforeUnload = ignoreCall;
 export const subscribeToOtherTabs = ignoreCall;
 export const captureKeyboardFocus = ignoreCall;
+export const retryFailedFonts = ignoreCall;
