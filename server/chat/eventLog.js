@@ -74,3 +74,10 @@ export function buildEventFrame(event, viewer) {
       return null;
   }
 }
+
+/** Returns true when the frame for `event` can differ between viewers who have no blocks. */
+export function isPersonalEvent(event) {
+  return Boolean(
+    event.event_type === 'block' || event.notice_kind || event.hidden_from_ids || event.quote?.hiddenFromIds,
+  );
+}

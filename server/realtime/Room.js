@@ -1,4 +1,4 @@
-import { buildEventFrame, readEvents } from '../chat/eventLog.js';
+import { buildEventFrame, isPersonalEvent, readEvents } from '../chat/eventLog.js';
 import { loadRoomPolicy } from '../chat/roomPolicy.js';
 import { queryRow } from '../database/queries.js';
 import { findAccessError } from '../sessions/accessRules.js';
@@ -117,7 +117,7 @@ export class Room {
   async #deliverEvents(events) {
     await this.#recheckSessions(new Set(events.map((event) => event.subject_id)));
 
-    const isPersonal = events.some((event) => event.notice_kind || event.event_type === 'block');
+    const isPersonal = events.some(isPersonalEvent);
     const sharedFrames = this.#encodeEvents(events, null);
     for (const connection of this.connections) {
       if (!connection.isReady) continue;
