@@ -15,7 +15,11 @@ const SELECT_EVENTS = {
   name: 'select_chat_events',
   text: `
     SELECT event.seq AS event_seq, event.type AS event_type, event.subject_id,
-           subject.name AS subject_name, subject.photo_url AS subject_photo_url, ${MESSAGE_COLUMNS}
+           subject.name AS subject_name, subject.photo_url AS subject_photo_url,
+           CASE WHEN event.type = 'author' THEN (
+             SELECT true FROM messages WHERE author_id = event.subject_id AND hostel_id = $1 LIMIT 1
+           ) END AS subject_has_messages,
+           ${MESSAGE_COLUMNS}
       FROM (SELECT seq, 'new' AS type, id AS subject_id FROM messages WHERE hostel_id = $1 AND seq > $2 AND seq <= $3
             UNION ALL
             SELECT seq, type, subject_id FROM chat_events WHERE hostel_id = $1 AND seq > $2 AND seq <= $3) event
@@ -56,6 +60,8 @@ export function buildEventFrame(event, viewer) {
     case 'delete':
       return { type: 'message:delete', seq, id: subjectId };
     case 'author':
+      // The frame would reveal a guest who is hidden from the guest list and has never posted.
+      if (!event.subject_has_messages) return null;
       if (event.subject_name === null || viewer.blockedIds.includes(subjectId)) return null;
       return buildAuthorFrame(event, {
         authorId: subjectId,

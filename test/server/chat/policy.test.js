@@ -131,11 +131,21 @@ test('a block hides history and quotes', async () => {
 
 test('a new name reaches open sockets and the next message', async () => {
   const { ana, ben } = await createChatRoom(server);
+  await ana.chat.sendMessage('Hello');
 
   await ana.put('/me', { displayName: 'Anabela' });
 
   assert.equal((await ana.chat.sendMessage('Hi')).message.authorName, 'Anabela');
   assert.equal((await ben.chat.waitForFrame('author:update')).author.authorName, 'Anabela');
+});
+
+test('the new name of a guest with no messages is not sent', async () => {
+  const { ana, ben } = await createChatRoom(server);
+
+  await ana.put('/me', { displayName: 'Anabela' });
+  await ben.chat.sendMessage('Last message');
+
+  assert.doesNotMatch(JSON.stringify(ben.chat.frames), /Anabela/);
 });
 
 test('a deleted guest becomes "Former guest" on open sockets', async () => {
