@@ -144,12 +144,14 @@ test('after Delete my data, a chat that is already open reads "Former guest"', a
   openApp,
 }) => {
   const { ana, ben, message } = await createPeople(server);
+  await postMessage(server, ana, 'Hello back', { replyToId: message.id });
   const [anaPage, benPage] = await Promise.all([openApp(ana, 'chat'), openApp(ben, 'profile')]);
-  await expect(getMessage(anaPage, message.body)).toContainText('Ben');
+  await expect(anaPage.getByText('Ben', { exact: true })).toHaveCount(2);
 
   await getButton(benPage, 'Delete my data').click();
   await getButton(benPage, 'Delete for good').click();
 
   await expect(benPage).toHaveURL(/welcome/);
-  await expect(getMessage(anaPage, message.body)).toContainText('Former guest');
+  await expect(anaPage.getByText('Former guest')).toHaveCount(2);
+  await expect(anaPage.getByTestId('chat-list')).not.toContainText('Ben');
 });
