@@ -1,9 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 import { useLinkingURL } from 'expo-linking';
 import { Share } from 'react-native';
 import Toast from 'react-native-simple-toast';
 import { loadStoredSession } from '../../app/store/sessionPersistence';
+import { fakeChatServer } from '../support/app/fakeChatSocket';
 import { HOSTEL } from '../support/app/hostelFixture';
 import { ACCOUNT, createFakeToken, GUEST, OWNER, STAFF } from '../support/app/meFixtures';
 import { fillField, pressButton, renderApp } from '../support/app/renderApp';
@@ -12,6 +13,7 @@ jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }
 jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), useLinkingURL: jest.fn() }));
 
 const STAFF_TOKEN = createFakeToken(STAFF);
+const ROTATED_TOKEN = `${STAFF_TOKEN}-rotated`;
 const TIAGO = { userId: 'tiago', role: 'staff', name: 'Tiago', email: 'tiago@riverhouse.example' };
 const INVITE = {
   id: 'invite',
@@ -55,6 +57,14 @@ async function submitSignIn() {
   await fillField('Email', STAFF.email);
   await fillField('Password', 'a good password');
   await pressButton('Sign in');
+}
+
+async function submitPasswordChange(handler) {
+  await renderApp({ me: STAFF, path: 'profile', routes: { 'PUT /me/password': handler } });
+  await pressButton('Change password');
+  await fillField('Current password', 'a good password');
+  await fillField('New password', 'a new password');
+  await pressButton('Save password');
 }
 
 async function getStoredToken() {
@@ -152,15 +162,25 @@ test('redeeming an invite replaces the account’s token', async () => {
 });
 
 test('changing the password stores the new token', async () => {
-  const newToken = `${STAFF_TOKEN}2`;
-  await renderApp({ me: STAFF, path: 'profile', routes: { 'PUT /me/password': { token: newToken } } });
+  await submitPasswordChange({ token: ROTATED_TOKEN });
 
-  await pressButton('Change password');
-  await fillField('Current password', 'a good password');
-  await fillField('New password', 'a new password');
-  await pressButton('Save password');
+  expect(await getStoredToken()).toBe(ROTATED_TOKEN);
+});
 
-  expect(await getStoredToken()).toBe(newToken);
+test('the socket’s session_ended is ignored while a password change is in flight', async () => {
+  let resolveResponse;
+  await submitPasswordChange(() => new Promise((resolve) => (resolveResponse = resolve)));
+
+  await fakeChatServer.emitFrames({ type: 'error', code: 'session_ended' });
+  await act(async () => resolveResponse({ token: ROTATED_TOKEN }));
+
+  expect(Toast.show.mock.calls).toEqual([['Password changed', Toast.LONG]]);
+});
+
+test('a password change that is refused with session_ended signs out', async () => {
+  await submitPasswordChange(() => Promise.reject({ status: 401, code: 'session_ended' }));
+
+  expect(await getStoredToken()).toBeUndefined();
 });
 
 test('signing out removes the stored token', async () => {
