@@ -25,8 +25,9 @@ function createTimestampField({ label, required = false }) {
   return createField({
     isValid: (value) =>
       typeof value === 'string' && TIMESTAMP_PATTERN.test(value) && isCalendarDate(getDatePart(value)),
-    invalidMessage: `${label} must be a real date and time`,
+    invalidMessage: `${label} must be a real date and time, like 2027-07-10 22:00`,
     requiredMessage: required && `${label} is required`,
+    parseText: (text) => text.trim().replace(' ', 'T'),
   });
 }
 

@@ -19,6 +19,10 @@ export function getCurrentStatus({ status, endAt }, now) {
   return status === 'published' && new Date(endAt) <= new Date(now) ? 'past' : status;
 }
 
+export function isOnBoard(activity, now) {
+  return getCurrentStatus(activity, now) === 'published';
+}
+
 export function hasStarted({ startAt }, now) {
   return new Date(startAt) <= new Date(now);
 }

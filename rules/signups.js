@@ -65,6 +65,16 @@ export function sumRefunds(refunds, status, currency) {
   return sumAmounts(amounts, currency);
 }
 
+/** Returns `{ currency, amount }` for each currency in which `refunds` are due. */
+export function sumDueRefundsByCurrency(refunds) {
+  const dueRefunds = refunds.filter(({ status }) => status === 'due');
+  const currencies = [...new Set(dueRefunds.map(({ currency }) => currency))];
+  return currencies.map((currency) => {
+    const amounts = dueRefunds.filter((refund) => refund.currency === currency).map(({ amount }) => amount);
+    return { currency, amount: sumAmounts(amounts, currency) };
+  });
+}
+
 /** Returns Infinity without a capacity, and a negative number when staff have exceeded it. */
 export function countFreeSeats({ capacity, signupCount }) {
   return (capacity ?? Infinity) - signupCount;

@@ -5,6 +5,7 @@ import BoardFilters from '../components/activities/BoardFilters';
 import StatusList from '../components/activities/StatusList';
 import UpcomingList from '../components/activities/UpcomingList';
 import Screen from '../components/Screen';
+import RefundsDueBanner from '../components/signups/RefundsDueBanner';
 import { useHostel } from '../hooks/useHostel';
 import { useHostelNow } from '../hooks/useHostelNow';
 import { useSession } from '../hooks/useSession';
@@ -31,6 +32,7 @@ export default function ActivitiesScreen({ navigation }) {
       actions={[isStaff && { icon: 'plus', label: 'New activity', onPress: openEditor }]}
       updatedAt={boardQuery.fulfilledTimeStamp}
     >
+      {isStaff && <RefundsDueBanner />}
       <BoardFilters value={filter} isStaff={isStaff} onChange={setFilter} />
       {filter === 'upcoming' || filter === 'mine' ? (
         <UpcomingList

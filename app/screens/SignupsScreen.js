@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { formatActivityStart } from '../components/activities/activityLabels';
+import { formatStartAndTitle } from '../components/activities/activityLabels';
 import AddSignupSheet from '../components/Modal/AddSignupSheet';
 import EditSignupSheet from '../components/Modal/EditSignupSheet';
 import SignupOptionsSheet from '../components/Modal/SignupOptionsSheet';
@@ -38,20 +38,22 @@ export default function SignupsScreen({ route }) {
     <Screen
       scrollable={false}
       title="Sign-ups"
-      subtitle={list && `${formatActivityStart(list.activity, now)} · ${list.activity.title}`}
+      subtitle={list && formatStartAndTitle(list.activity, now)}
       actions={[
         list && { icon: 'dots-horizontal', label: 'More options', onPress: () => setAreOptionsOpen(true) },
       ]}
       updatedAt={query.fulfilledTimeStamp}
       headerCard={list && <SignupFigures list={list} />}
-      footer={hasActions && <DeskActions list={list} onAdd={() => setIsAdding(true)} />}
+      footer={hasActions && <DeskActions list={list} now={now} onAdd={() => setIsAdding(true)} />}
     >
       <QueryState query={query} skeleton={<Skeleton style={styles.skeleton} />}>
         {({ activity, signups }) => (
           <>
             <SignupList list={list} now={now} onEdit={setEditedSignup} />
             {isAdding && <AddSignupSheet activity={activity} onClose={() => setIsAdding(false)} />}
-            {areOptionsOpen && <SignupOptionsSheet list={list} onClose={() => setAreOptionsOpen(false)} />}
+            {areOptionsOpen && (
+              <SignupOptionsSheet list={list} now={now} onClose={() => setAreOptionsOpen(false)} />
+            )}
             {editedSignup && (
               <EditSignupSheet
                 signup={signups.find(({ id }) => id === editedSignup.id) ?? editedSignup}

@@ -2,29 +2,14 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import Toast from 'react-native-simple-toast';
+import { ACTIVITY as BASE_ACTIVITY } from '../support/app/activityFixture';
 import { fakeChatServer } from '../support/app/fakeChatSocket';
 import { GUEST, STAFF } from '../support/app/meFixtures';
 import { fillField, pressButton, renderApp } from '../support/app/renderApp';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
-const ACTIVITY = {
-  id: '00000000-0000-4000-8000-000000000010',
-  title: 'Pub crawl',
-  description: '',
-  photos: [],
-  startAt: '2027-07-10T22:00:00+01:00',
-  endAt: '2027-07-11T00:00:00+01:00',
-  meetingPoint: { label: 'Reception', lat: 38.71, lng: -9.14 },
-  price: '10.00',
-  currency: 'EUR',
-  capacity: 2,
-  signupCount: 1,
-  signupOpen: true,
-  status: 'published',
-  signedUp: false,
-  waitlistPosition: null,
-};
+const ACTIVITY = { ...BASE_ACTIVITY, capacity: 2, signupCount: 1 };
 const SIGNUP = {
   id: '00000000-0000-4000-8000-000000000011',
   activityId: ACTIVITY.id,
@@ -76,9 +61,36 @@ describe('the Sign-ups screen', () => {
   test('sends only the edited field', async () => {
     const api = await renderList();
     await pressButton(/^Ben/);
+    await fillField('Note (optional)', 'Room 4');
+    await pressButton('Save');
+    expect(api.findRequests(UPDATE_ROUTE)[0].body).toEqual({ note: 'Room 4' });
+  });
+
+  test('turns Paid on when an amount is typed', async () => {
+    const api = await renderList();
+    await pressButton(/^Ben/);
     await fillField('Amount paid (EUR)', '8,50');
     await pressButton('Save');
-    expect(api.findRequests(UPDATE_ROUTE)[0].body).toEqual({ amountPaid: '8.50' });
+    expect(api.findRequests(UPDATE_ROUTE)[0].body).toEqual({ paid: true, amountPaid: '8.50' });
+  });
+
+  test('turns Paid off again when the typed amount is cleared', async () => {
+    await renderList();
+    await pressButton(/^Ben/);
+    await fillField('Amount paid (EUR)', '8');
+    await fillField('Amount paid (EUR)', '');
+    expect(screen.getByRole('switch', { name: 'Paid' })).not.toBeChecked();
+  });
+
+  test('offers no confirmations once the activity has ended', async () => {
+    const activity = {
+      ...ACTIVITY,
+      startAt: '2027-07-01T20:00:00+01:00',
+      endAt: '2027-07-01T22:00:00+01:00',
+    };
+    await renderList({ 'GET /signups': { ...LIST, activity } });
+    await screen.findByRole('button', { name: 'Add entry' });
+    expect(screen.queryByRole('button', { name: 'Send confirmations' })).toBeNull();
   });
 
   test('warns before adding an entry to a full activity', async () => {
@@ -122,6 +134,44 @@ describe('the Sign-ups screen', () => {
     await fakeChatServer.emitFrames({ type: 'error', code: 'session_ended' });
     await screen.findByText('Staff sign-in');
     expect(new File(shareAsync.mock.lastCall[0]).exists).toBe(false);
+  });
+});
+
+describe('refunds on the board', () => {
+  const REFUND = {
+    id: '00000000-0000-4000-8000-000000000012',
+    name: 'Ben',
+    amount: '8.50',
+    currency: 'EUR',
+    reason: 'activity_cancelled',
+    status: 'due',
+    activity: { title: ACTIVITY.title, startAt: ACTIVITY.startAt },
+  };
+  const SETTLE_ROUTE = `PUT /refunds/${REFUND.id}`;
+
+  function renderBoard(refunds) {
+    return renderApp({
+      me: STAFF,
+      path: 'activities',
+      routes: { 'GET /refunds': refunds, [SETTLE_ROUTE]: REFUND },
+    });
+  }
+
+  test('are totalled per currency', async () => {
+    await renderBoard([REFUND, REFUND, { ...REFUND, amount: '1500', currency: 'JPY' }]);
+    expect(await screen.findByText('Refunds due: €17.00 + ¥1,500')).toBeOnTheScreen();
+  });
+
+  test('count only while they are due', async () => {
+    await renderBoard([REFUND, { ...REFUND, status: 'refunded' }]);
+    expect(await screen.findByText('Refunds due: €8.50')).toBeOnTheScreen();
+  });
+
+  test('lead to a list where staff settle them', async () => {
+    const api = await renderBoard([REFUND]);
+    await pressButton(/Refunds due/);
+    await pressButton('Refunded');
+    expect(api.findRequests(SETTLE_ROUTE)[0].body).toEqual({ status: 'refunded' });
   });
 });
 

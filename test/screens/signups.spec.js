@@ -69,6 +69,19 @@ test('the end of the list, offline and cancelled', async ({ server, openApp }) =
   await captureScreen(page, 'signups-offline');
 });
 
+test('the hostel’s refunds', async ({ server, openApp }) => {
+  const { owner, path } = await createFullActivity(server);
+  const page = await openApp(owner, 'activities');
+  await expect(getButton(page, /Refunds due/)).toBeVisible();
+  await captureScreen(page, 'signups-refunds-banner');
+
+  await owner.put(path, { status: 'cancelled' });
+  await getButton(page, /Refunds due: €40/).click();
+  await getButton(page, 'Refunded').first().click();
+  await expect(page.getByText('€30.00 to give back')).toBeVisible();
+  await captureScreen(page, 'signups-refunds');
+});
+
 test('the loading, error and empty states', async ({ server, openApp }) => {
   const { owner, activity } = await createSignupFixture(server, ACTIVITY_COLUMNS);
   const page = await openApp(owner, `activities/${activity.id}`);

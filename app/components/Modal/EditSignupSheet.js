@@ -1,3 +1,4 @@
+import { isOnBoard } from '@bunkside/rules/activityStates.js';
 import { isZeroAmount } from '@bunkside/rules/money.js';
 import { signupSchema } from '@bunkside/rules/signups.js';
 import { useAppForm } from '../../hooks/useAppForm';
@@ -38,7 +39,7 @@ export default function EditSignupSheet({ signup, activity, now, onClose }) {
   return (
     <FormSheet visible title="Edit entry" form={form} onClose={onClose}>
       <SignupFields form={form} activity={activity} />
-      {signup.email !== null && (
+      {signup.email !== null && isOnBoard(activity, now) && (
         <ConfirmationRow signup={signup} now={now} isEmailEdited={Boolean(dirtyFields.email)} />
       )}
       <RemoveSignupButton signup={signup} currency={activity.currency} onRemoved={onClose} />

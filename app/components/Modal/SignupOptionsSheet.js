@@ -1,3 +1,4 @@
+import { isOnBoard } from '@bunkside/rules/activityStates.js';
 import { formatCount } from '@bunkside/rules/text.js';
 import { useAction } from '../../hooks/useAction';
 import { useSendConfirmations } from '../../hooks/useSendConfirmations';
@@ -8,7 +9,7 @@ import ListRow from '../ListRow';
 import { buildFilename } from '../signups/buildFilename';
 import Sheet from './Sheet';
 
-export default function SignupOptionsSheet({ list: { activity, signups }, onClose }) {
+export default function SignupOptionsSheet({ list: { activity, signups }, now, onClose }) {
   const [exportSignups] = signupApi.useExportSignupsMutation();
   const [sendConfirmations, isSending] = useSendConfirmations(activity.id);
   const emailCount = signups.filter((signup) => signup.email !== null).length;
@@ -40,13 +41,15 @@ export default function SignupOptionsSheet({ list: { activity, signups }, onClos
         disabled={isExporting}
         onPress={exportCsv}
       />
-      <ListRow
-        icon="email-sync-outline"
-        title="Resend to everyone"
-        subtitle={`${formatCount(emailCount, 'entry has', 'entries have')} an email`}
-        disabled={isSending || emailCount === 0}
-        onPress={resendToEveryone}
-      />
+      {isOnBoard(activity, now) && (
+        <ListRow
+          icon="email-sync-outline"
+          title="Resend to everyone"
+          subtitle={`${formatCount(emailCount, 'entry has', 'entries have')} an email`}
+          disabled={isSending || emailCount === 0}
+          onPress={resendToEveryone}
+        />
+      )}
     </Sheet>
   );
 }

@@ -1,4 +1,5 @@
 import { getCurrentStatus, hasStarted, isFull } from '@bunkside/rules/activityStates.js';
+import { getSignupState } from '@bunkside/rules/signupState.js';
 import Badge from '../Badge';
 import Row from '../Row';
 
@@ -18,7 +19,7 @@ function listBadges(activity, now) {
   if (status !== 'published') return [BADGES[status]];
   return [
     activity.signedUp && BADGES.going,
-    activity.waitlistPosition && BADGES.waiting,
+    getSignupState(activity, now) === 'waiting' && BADGES.waiting,
     hasStarted(activity, now) && BADGES.happeningNow,
     activity.lastMinute && BADGES.lastMinute,
     isFull(activity) && BADGES.full,

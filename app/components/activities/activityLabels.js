@@ -27,6 +27,11 @@ export function formatActivityStart({ startAt }, now) {
   return appendZoneLabel(formatDayAndTime(startAt, now), startAt);
 }
 
+/** Returns "Today, 22:00 · Pub crawl". */
+export function formatStartAndTitle(activity, now) {
+  return `${formatActivityStart(activity, now)} · ${activity.title}`;
+}
+
 /** Returns "3/12 going", or "3 going" without a capacity. */
 export function formatSignupCount({ signupCount, capacity, status }) {
   const count = capacity === null ? signupCount : `${signupCount}/${capacity}`;

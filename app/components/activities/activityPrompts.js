@@ -47,7 +47,8 @@ function describeNotification(activity, scope) {
 
 function askCancelOptions(activity, scope) {
   const notification = describeNotification(activity, scope);
-  const refundNote = activity.hasPayments && 'Money already taken moves to Refunds due.';
+  const mayHavePayments = activity.hasPayments || scope === 'following';
+  const refundNote = mayHavePayments && 'Any money taken moves to Refunds due.';
   const createChoice = (label, emailSigners) => ({
     label,
     value: { scope, emailSigners },

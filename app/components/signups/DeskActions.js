@@ -1,3 +1,4 @@
+import { isOnBoard } from '@bunkside/rules/activityStates.js';
 import { StyleSheet } from 'react-native';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useSendConfirmations } from '../../hooks/useSendConfirmations';
@@ -5,20 +6,22 @@ import Button from '../Button';
 import Row from '../Row';
 
 /** The sticky bar of the Sign-ups screen. */
-export default function DeskActions({ list: { activity, signups }, onAdd }) {
+export default function DeskActions({ list: { activity, signups }, now, onAdd }) {
   const isOffline = useIsOffline();
   const [sendConfirmations, isSending] = useSendConfirmations(activity.id);
   return (
     <Row>
-      <Button
-        compact
-        label="Send confirmations"
-        variant="secondary"
-        busy={isSending}
-        disabled={isOffline || signups.length === 0}
-        onPress={sendConfirmations}
-        style={styles.button}
-      />
+      {isOnBoard(activity, now) && (
+        <Button
+          compact
+          label="Send confirmations"
+          variant="secondary"
+          busy={isSending}
+          disabled={isOffline || signups.length === 0}
+          onPress={sendConfirmations}
+          style={styles.button}
+        />
+      )}
       <Button compact label="Add entry" disabled={isOffline} onPress={onAdd} style={styles.button} />
     </Row>
   );

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/layout';
 import { useAction } from '../../hooks/useAction';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { signupApi } from '../../services/api/signupApi';
+import { refundApi } from '../../services/api/refundApi';
 import AppText from '../AppText';
 import Button from '../Button';
 import Card from '../Card';
@@ -24,9 +24,10 @@ const APPEARANCES_BY_STATUS = {
   kept: { icon: 'cash-check', tone: 'primary' },
 };
 
-export default function RefundCard({ refund, currency }) {
+/** `activityLabel` names the activity, for a list that spans several. */
+export default function RefundCard({ refund, activityLabel }) {
   const isOffline = useIsOffline();
-  const [updateRefund] = signupApi.useUpdateRefundMutation();
+  const [updateRefund] = refundApi.useUpdateRefundMutation();
   const [setStatus, isSaving] = useAction((status) => updateRefund({ id: refund.id, status }).unwrap());
   const { icon, tone } = APPEARANCES_BY_STATUS[refund.status];
   const isDue = refund.status === 'due';
@@ -52,12 +53,12 @@ export default function RefundCard({ refund, currency }) {
         tone={tone}
         label={REASON_LABELS[refund.reason]}
         title={name}
-        subtitle={[refund.email, refund.note].filter(Boolean).join('\n')}
+        subtitle={[activityLabel, refund.email, refund.note].filter(Boolean).join('\n')}
         trailing={!isDue && renderButton('Undo', 'due', 'text')}
       />
       <Row wrap style={styles.footer}>
         <AppText weight="bold" color={tone} style={styles.amount}>
-          {formatMoney(refund.amount, currency)} {refund.status}
+          {formatMoney(refund.amount, refund.currency)} {refund.status}
         </AppText>
         {isDue && (
           <Row>

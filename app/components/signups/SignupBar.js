@@ -18,8 +18,6 @@ const BUTTONS_BY_STATE = {
   full: { ...SIGN_UP_BUTTON, variant: 'secondary' },
   fullStarted: { ...SIGN_UP_BUTTON, variant: 'secondary' },
   closed: { ...SIGN_UP_BUTTON, isUnavailable: true },
-  cancelled: { ...SIGN_UP_BUTTON, isUnavailable: true },
-  ended: { ...SIGN_UP_BUTTON, isUnavailable: true },
   waiting: { label: 'Leave the list', endpointName: 'leaveWaitlist', variant: 'danger' },
   going: CANCEL_BUTTON,
   goingStarted: { ...CANCEL_BUTTON, isUnavailable: true },
@@ -30,6 +28,8 @@ export default function SignupBar({ activity, now }) {
   const isOffline = useIsOffline();
   const [runSeatAction, isRunning] = useSeatAction(activity.id);
   const state = getSignupState(activity, now);
+  if (state === 'cancelled' || state === 'ended') return <SeatStatus state={state} />;
+
   const { label, variant, endpointName, isUnavailable } = BUTTONS_BY_STATE[state];
   const isBlocked = isOffline || isRunning;
 
@@ -53,7 +53,7 @@ export default function SignupBar({ activity, now }) {
           </AppText>
           {!isZeroAmount(activity.price) && (
             <AppText variant="tiny" color="muted">
-              per person
+              Pay in person
             </AppText>
           )}
         </View>

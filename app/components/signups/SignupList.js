@@ -13,8 +13,8 @@ import WaitlistCard from './WaitlistCard';
 
 function ListItem({ item, activity, now, onEdit }) {
   if (item.type === 'heading') return <Section title={item.title} />;
-  if (item.type === 'refund') return <RefundCard refund={item.record} currency={activity.currency} />;
-  if (item.type === 'waitlist') return <WaitlistCard entry={item.record} activity={activity} />;
+  if (item.type === 'refund') return <RefundCard refund={item.record} />;
+  if (item.type === 'waitlist') return <WaitlistCard entry={item.record} activity={activity} now={now} />;
   return <SignupCard signup={item.record} activity={activity} now={now} onEdit={onEdit} />;
 }
 

@@ -1,3 +1,4 @@
+import { isOnBoard } from '@bunkside/rules/activityStates.js';
 import { countFreeSeats } from '@bunkside/rules/signups.js';
 import { useAction } from '../../hooks/useAction';
 import { useIsOffline } from '../../hooks/useIsOffline';
@@ -9,7 +10,7 @@ import Card from '../Card';
 import ListRow from '../ListRow';
 import { describeOverbooking } from './signupTexts';
 
-export default function WaitlistCard({ entry: { membershipId, name, position }, activity }) {
+export default function WaitlistCard({ entry: { membershipId, name, position }, activity, now }) {
   const isOffline = useIsOffline();
   const [promoteGuest] = signupApi.usePromoteGuestMutation();
 
@@ -31,14 +32,16 @@ export default function WaitlistCard({ entry: { membershipId, name, position }, 
         title={name}
         subtitle={`Number ${position} in line`}
         trailing={
-          <Button
-            compact
-            label="Give seat"
-            variant="secondary"
-            busy={isSaving}
-            disabled={isOffline}
-            onPress={giveSeat}
-          />
+          isOnBoard(activity, now) && (
+            <Button
+              compact
+              label="Give seat"
+              variant="secondary"
+              busy={isSaving}
+              disabled={isOffline}
+              onPress={giveSeat}
+            />
+          )
         }
       />
     </Card>

@@ -10,4 +10,11 @@ export const SIGNUP_ROUTES = [
     kinds: STAFF_KINDS,
     component: createLazyComponent(() => import('../../screens/SignupsScreen')),
   },
+  {
+    name: 'Refunds',
+    path: 'refunds',
+    title: 'Refunds',
+    kinds: STAFF_KINDS,
+    component: lazy(() => import('../../screens/RefundsScreen')),
+  },
 ];

@@ -41,10 +41,6 @@ export const signupApi = baseApi.injectEndpoints({
       }),
       invalidatesTags: ['signups', 'activities'],
     }),
-    updateRefund: build.mutation({
-      query: ({ id, status }) => ({ url: `/refunds/${id}`, method: 'PUT', data: { status } }),
-      invalidatesTags: ['signups'],
-    }),
     promoteGuest: build.mutation({
       query: ({ activityId, membershipId }) => ({
         url: `/activities/${activityId}/waitlist/${membershipId}/promote`,

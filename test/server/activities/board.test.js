@@ -117,6 +117,12 @@ describe('hostel time', () => {
     assert.deepEqual(await getStoredStartTimes(server, hostel), ['2027-07-10T21:00:00.000Z']);
   });
 
+  test('a space may separate the date and the time', async () => {
+    const { staff } = await createBoardFixture(server);
+    const activity = await addActivity(staff, { startAt: '2027-07-10 22:00' });
+    assert.equal(activity.startAt, '2027-07-10T22:00:00+01:00');
+  });
+
   test('a time with another offset is returned with the hostel offset', async () => {
     const { staff } = await createBoardFixture(server);
     const activity = await addActivity(staff, { startAt: '2027-07-11T07:00:00.000+10:00' });
