@@ -1,7 +1,7 @@
 import { hasStarted, isFull } from './activityStates.js';
 
 /**
- * Returns where the viewing guest stands with `activity` at the timestamp `now`: cancelled, ended, going,
+ * Returns the viewing guest's sign-up state for `activity` at the timestamp `now`: cancelled, ended, going,
  * goingStarted, waiting, closed, full, fullStarted or open. The server makes the final decision.
  */
 export function getSignupState(activity, now) {

@@ -74,8 +74,3 @@ export function sumDueRefundsByCurrency(refunds) {
     return { currency, amount: sumAmounts(amounts, currency) };
   });
 }
-
-/** Returns Infinity without a capacity, and a negative number when staff have exceeded it. */
-export function countFreeSeats({ capacity, signupCount }) {
-  return (capacity ?? Infinity) - signupCount;
-}

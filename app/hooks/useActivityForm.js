@@ -1,13 +1,7 @@
-import {
-  activityFormSchema,
-  buildActivityBody,
-  buildActivityChanges,
-  getShiftedEnd,
-} from '@bunkside/rules/activityForm.js';
-import { isCalendarDate } from '@bunkside/rules/time.js';
+import { activityFormSchema, buildActivityBody, buildActivityChanges } from '@bunkside/rules/activityForm.js';
 import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { activityApi } from '../services/api/activityApi';
 import { showToast } from '../services/toast';
 import { useAppForm } from './useAppForm';
@@ -20,26 +14,6 @@ function renameErrorFields(fields) {
   return Object.fromEntries(
     Object.entries(fields).map(([name, message]) => [FORM_NAMES_BY_API_NAME[name] ?? name, message]),
   );
-}
-
-/** Moves the end fields when the start fields change, so that the duration stays the same. */
-function useConstantDuration({ getValues, setValue, subscribe }) {
-  useEffect(() => {
-    let previousStart = { startDate: getValues('startDate'), startTime: getValues('startTime') };
-
-    function shiftEnd({ values }) {
-      const { startDate, startTime } = values;
-      if (!isCalendarDate(startDate) || !startTime) return;
-      if (startDate === previousStart.startDate && startTime === previousStart.startTime) return;
-      const end = getShiftedEnd(previousStart, values);
-      previousStart = { startDate, startTime };
-      if (!end) return;
-      setValue('endDate', end.endDate);
-      setValue('endTime', end.endTime);
-    }
-
-    return subscribe({ name: ['startDate', 'startTime'], formState: { values: true }, callback: shiftEnd });
-  }, [getValues, setValue, subscribe]);
 }
 
 /** Returns the editor's form. It updates `activity`, or creates a new one when `activity` is undefined. */
@@ -77,6 +51,5 @@ export function useActivityForm({ activity, defaultValues }) {
     onSubmit: saveValues,
   });
   useLeaveGuard(form.hasUnsavedChanges);
-  useConstantDuration(form);
   return form;
 }

@@ -102,6 +102,7 @@ test('moving an activity tells its signers in the chat and by email', async ({ s
   const page = await openApp(staff, `activities/${activity.id}`);
   await getButton(page, 'Edit').click();
   await getField(page, 'Start time').fill('20:30');
+  await expect(page.getByText('Ends the same day')).toBeVisible();
   await getButton(page, 'Save changes').click();
   await getButton(page, 'Save and email them').click();
 

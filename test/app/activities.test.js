@@ -149,6 +149,13 @@ describe('the editor', () => {
     expect(secondRequest.body).toEqual(firstRequest.body);
   });
 
+  test('the hint under the times follows an end that moved with the start', async () => {
+    await renderDetail(STAFF, { startAt: '2027-07-10T09:00:00+01:00', endAt: '2027-07-10T10:00:00+01:00' });
+    await pressButton('Edit');
+    await pickDateTime('Start time', TEN_PM);
+    expect(await screen.findByText('Ends the same day')).toBeOnTheScreen();
+  });
+
   test('a capacity under the count is sent only after a warning', async () => {
     const api = await renderDetail(STAFF);
     await pressButton('Edit');

@@ -1,4 +1,5 @@
-import { countFreeSeats, signupSchema } from '@bunkside/rules/signups.js';
+import { isFull } from '@bunkside/rules/activityStates.js';
+import { signupSchema } from '@bunkside/rules/signups.js';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useAppForm } from '../../hooks/useAppForm';
@@ -12,7 +13,6 @@ import FormSheet from './FormSheet';
 export default function AddSignupSheet({ activity, onClose }) {
   const [addSignup] = signupApi.useAddSignupMutation();
   const [clientId] = useState(() => randomUUID());
-  const isFull = countFreeSeats(activity) <= 0;
   const form = useAppForm({
     schema: signupSchema,
     context: { currency: activity.currency },
@@ -32,11 +32,11 @@ export default function AddSignupSheet({ activity, onClose }) {
     <FormSheet
       visible
       title="Add an entry"
-      submitLabel={isFull ? 'Add anyway' : 'Add'}
+      submitLabel={isFull(activity) ? 'Add anyway' : 'Add'}
       form={form}
       onClose={onClose}
     >
-      {isFull && (
+      {isFull(activity) && (
         <Notice
           tone="warning"
           icon="alert-outline"

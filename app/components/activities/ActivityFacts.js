@@ -1,5 +1,4 @@
 import { formatPrice } from '@bunkside/rules/money.js';
-import { countFreeSeats } from '@bunkside/rules/signups.js';
 import { formatCount } from '@bunkside/rules/text.js';
 import { getDatePart } from '@bunkside/rules/time.js';
 import { useSession } from '../../hooks/useSession';
@@ -11,7 +10,7 @@ import { formatActivityTimes, formatDayAndMonth, formatDayName, formatSignupCoun
 function describeAvailability(activity) {
   if (!activity.signupOpen) return 'Not taking sign-ups';
   if (activity.capacity === null) return 'Room for everyone';
-  const freeSeatCount = countFreeSeats(activity);
+  const freeSeatCount = activity.capacity - activity.signupCount;
   return freeSeatCount > 0 ? `${formatCount(freeSeatCount, 'seat')} left` : 'All seats taken';
 }
 

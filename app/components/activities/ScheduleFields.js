@@ -4,6 +4,7 @@ import { addDays, getDatePart, getTimePart, HOUR_MS } from '@bunkside/rules/time
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/layout';
+import { useConstantDuration } from '../../hooks/useConstantDuration';
 import { useHostelNow } from '../../hooks/useHostelNow';
 import AppText from '../AppText';
 import Button from '../Button';
@@ -25,6 +26,7 @@ export default function ScheduleFields({ form }) {
     control: form.control,
     name: ['startDate', 'startTime', 'endDate', 'endTime'],
   });
+  useConstantDuration(form);
 
   function addEndDate() {
     form.setValue('endDate', addDays(startDate ?? today, 1), { shouldDirty: true });

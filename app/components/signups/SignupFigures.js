@@ -1,7 +1,7 @@
 import { formatMoney, isZeroAmount } from '@bunkside/rules/money.js';
 import FigureStrip from '../FigureStrip';
 
-/** The third figure is the most pressing one: refunds due, then kept money, then arrivals. */
+/** Returns the first that applies of refunds due, then kept money, then arrivals. */
 function getThirdFigure({ activity: { currency }, signups, refundsDueTotal, keptTotal }) {
   if (!isZeroAmount(refundsDueTotal)) {
     return { label: 'Refunds due', value: formatMoney(refundsDueTotal, currency), tone: 'warning' };

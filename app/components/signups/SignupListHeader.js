@@ -1,4 +1,4 @@
-import { countFreeSeats } from '@bunkside/rules/signups.js';
+import { isOverCapacity } from '@bunkside/rules/activityStates.js';
 import { formatCount } from '@bunkside/rules/text.js';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/layout';
@@ -14,7 +14,7 @@ function ActivityNotice({ activity }) {
       <Notice tone="danger" icon="cancel" title="Cancelled" message="Any money taken is now under Refunds." />
     );
   }
-  if (countFreeSeats(activity) >= 0) return null;
+  if (!isOverCapacity(activity)) return null;
   return (
     <Notice
       tone="warning"

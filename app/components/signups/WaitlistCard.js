@@ -1,5 +1,4 @@
-import { isOnBoard } from '@bunkside/rules/activityStates.js';
-import { countFreeSeats } from '@bunkside/rules/signups.js';
+import { isFull, isOnBoard } from '@bunkside/rules/activityStates.js';
 import { useAction } from '../../hooks/useAction';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { signupApi } from '../../services/api/signupApi';
@@ -16,7 +15,7 @@ export default function WaitlistCard({ entry: { membershipId, name, position }, 
 
   const [giveSeat, isSaving] = useAction(async () => {
     const isConfirmed =
-      countFreeSeats(activity) > 0 ||
+      !isFull(activity) ||
       (await confirmAction({
         title: `Give ${name} a seat?`,
         message: describeOverbooking(activity),

@@ -18,7 +18,7 @@ function defineSeatMutation(method, resource, getChanges) {
   };
 }
 
-/** What a guest does about their own seat. Every endpoint takes the activity id. */
+/** The endpoints for a guest's own seat. Each takes the activity id. */
 export const seatApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     takeSeat: build.mutation(
