@@ -14,7 +14,8 @@ export const SIGNUP_ROUTES = [
     name: 'Refunds',
     path: 'refunds',
     title: 'Refunds',
+    tab: 'Activities',
     kinds: STAFF_KINDS,
-    component: lazy(() => import('../../screens/RefundsScreen')),
+    component: createLazyComponent(() => import('../../screens/RefundsScreen')),
   },
 ];
