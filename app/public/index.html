@@ -36,6 +36,10 @@
           700 28px system-ui,
           sans-serif;
       }
+      /* Scrolls a focused control clear of the floating tab bar. */
+      #root div {
+        scroll-padding-bottom: 96px;
+      }
       /* Drawn inside and over the control, where neither a photo nor a clipping parent hides it. */
       button:focus-visible {
         outline: none;

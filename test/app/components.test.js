@@ -106,7 +106,7 @@ describe('a link', () => {
 
 test('a refused submit scrolls to the topmost invalid field', async () => {
   await renderApp({ path: 'staff-sign-in' });
-  for (const top of [900, 524]) {
+  for (const top of [900, 580]) {
     View.prototype.measureLayout.mockImplementationOnce((ancestor, onSuccess) => onSuccess(0, top));
   }
   await pressButton('Sign in');

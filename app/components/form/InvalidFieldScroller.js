@@ -1,6 +1,7 @@
 import { createContext, useContext, useEffect, useRef, useState } from 'react';
 
-const TOP_CLEARANCE = 24;
+// Keeps the field below the status bar and the browser's toast.
+const TOP_CLEARANCE = 80;
 
 const InvalidFieldsContext = createContext(new Set());
 const scrollListeners = new Set();
