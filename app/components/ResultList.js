@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { Platform } from 'react-native';
+import ListCell from './ListCell';
 
 // FlashList's default keeps the first visible row in position, which hides a row inserted above it.
 const SCROLL_ANCHORING = { disabled: true };
@@ -10,6 +11,7 @@ const KEYBOARD_DISMISS_MODE = Platform.select({ web: 'none', default: 'on-drag' 
 export default function ResultList(listProps) {
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={KEYBOARD_DISMISS_MODE}
