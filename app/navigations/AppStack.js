@@ -21,11 +21,6 @@ const HomeTabs = createLazyComponent(() => import('./HomeTabs'));
 const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 const DOCUMENT_TITLE = { formatter: (options) => [options?.title, 'Bunkside'].filter(Boolean).join(' · ') };
 
-/** No form is open right after navigating to the bottom of the stack, so a reload loses nothing. */
-function applyReleaseOnRootScreen(navigationState) {
-  if (navigationState.routes.length === 1) applyDownloadedRelease();
-}
-
 export default function AppStack() {
   const { kind, isMember } = useSession();
   const { colors, scheme } = useTheme();
@@ -47,7 +42,7 @@ export default function AppStack() {
       theme={theme}
       documentTitle={DOCUMENT_TITLE}
       onReady={watchForRelease}
-      onStateChange={applyReleaseOnRootScreen}
+      onStateChange={applyDownloadedRelease}
     >
       <Stack.Navigator
         screenOptions={SCREEN_OPTIONS}

@@ -34,6 +34,7 @@ await generateSW({
   maximumFileSizeToCacheInBytes: 5_000_000,
   navigateFallback: '/app/index.html',
   clientsClaim: true,
+  skipWaiting: true,
   inlineWorkboxRuntime: true,
   mode: 'production',
   sourcemap: false,

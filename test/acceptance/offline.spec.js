@@ -189,10 +189,12 @@ test('an open app picks up a new release on the next change of tab', async ({
 
   faultProxy.rewriteText = (path, text) =>
     text.replace('<html', '<html data-release="2"').replace(/(url:"index\.html",revision:")/, '$1new');
-  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
-  await expect
-    .poll(() => page.evaluate(async () => Boolean((await navigator.serviceWorker.ready).waiting)))
-    .toBe(true);
+  await page.evaluate(() => {
+    document.dispatchEvent(new Event('visibilitychange'));
+    return new Promise((resolve) =>
+      navigator.serviceWorker.addEventListener('controllerchange', () => resolve()),
+    );
+  });
   await openTab(page, 'Activities');
 
   await expect(page.locator('html')).toHaveAttribute('data-release', '2');
