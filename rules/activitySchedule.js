@@ -14,7 +14,7 @@ import {
 
 export const DEFAULT_DURATION_MS = 2 * HOUR_MS;
 
-export function getWallTime(timestamp) {
+function getWallTime(timestamp) {
   return `${getDatePart(timestamp)}T${getTimePart(timestamp)}`;
 }
 

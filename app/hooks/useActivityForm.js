@@ -1,8 +1,8 @@
 import { activityFormSchema, buildActivityBody, buildActivityChanges } from '@bunkside/rules/activityForm.js';
 import { useNavigation } from '@react-navigation/native';
-import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { activityApi } from '../services/api/activityApi';
+import { generateRandomId } from '../services/randomId';
 import { showToast } from '../services/toast';
 import { useAppForm } from './useAppForm';
 import { useLeaveGuard } from './useLeaveGuard';
@@ -21,7 +21,7 @@ export function useActivityForm({ activity, defaultValues }) {
   const navigation = useNavigation();
   const [createActivity] = activityApi.useCreateActivityMutation();
   const updateActivity = useUpdateActivity();
-  const [clientId] = useState(() => randomUUID());
+  const [clientId] = useState(() => generateRandomId());
   // `defaultValues` follows live updates. Comparing with it would send a colleague's changes back reverted.
   const [initialValues] = useState(defaultValues);
 

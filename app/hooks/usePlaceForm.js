@@ -1,9 +1,9 @@
 import { pickPlaceChanges, placeSchema } from '@bunkside/rules/places.js';
 import { useNavigation } from '@react-navigation/native';
-import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { placeApi } from '../services/api/placeApi';
 import { confirmAction } from '../services/confirm';
+import { generateRandomId } from '../services/randomId';
 import { showToast } from '../services/toast';
 import { useAction } from './useAction';
 import { useAppForm } from './useAppForm';
@@ -24,7 +24,7 @@ function createFormValues({
 /** `place` is a saved place, or the initial values of a new one. */
 export function usePlaceForm(place) {
   const navigation = useNavigation();
-  const [clientId] = useState(() => randomUUID());
+  const [clientId] = useState(() => generateRandomId());
   const [createPlace] = placeApi.useCreatePlaceMutation();
   const [updatePlace] = placeApi.useUpdatePlaceMutation();
   const [deletePlace] = placeApi.useDeletePlaceMutation();

@@ -1,4 +1,4 @@
-import { randomUUID } from 'expo-crypto';
+import { generateRandomId } from './randomId';
 import { secureStorage } from './secureStorage';
 
 const DEVICE_ID_KEY = 'bunkside.deviceId';
@@ -7,7 +7,7 @@ const DEVICE_ID_KEY = 'bunkside.deviceId';
 export async function getDeviceId() {
   const storedId = await secureStorage.getItem(DEVICE_ID_KEY);
   if (storedId) return storedId;
-  const deviceId = randomUUID();
+  const deviceId = generateRandomId();
   await secureStorage.setItem(DEVICE_ID_KEY, deviceId);
   return deviceId;
 }

@@ -17,6 +17,7 @@ const PERSISTED_ENDPOINTS = [
   'getActivities',
   'getPlaces',
   'getSignups',
+  'getRefunds',
   'getActivity',
   'getGuests',
 ];

@@ -1,9 +1,9 @@
 import { isFull } from '@bunkside/rules/activityStates.js';
 import { signupSchema } from '@bunkside/rules/signups.js';
-import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useAppForm } from '../../hooks/useAppForm';
 import { signupApi } from '../../services/api/signupApi';
+import { generateRandomId } from '../../services/randomId';
 import { showToast } from '../../services/toast';
 import Notice from '../Notice';
 import SignupFields from '../signups/SignupFields';
@@ -12,7 +12,7 @@ import FormSheet from './FormSheet';
 
 export default function AddSignupSheet({ activity, onClose }) {
   const [addSignup] = signupApi.useAddSignupMutation();
-  const [clientId] = useState(() => randomUUID());
+  const [clientId] = useState(() => generateRandomId());
   const form = useAppForm({
     schema: signupSchema,
     context: { currency: activity.currency },

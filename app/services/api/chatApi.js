@@ -1,6 +1,6 @@
 import { baseApi } from './baseApi';
 
-export const chatApi = baseApi.injectEndpoints({
+const chatApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     // The two reads are mutations because chatSlice stores their results, and because a query would share
     // a request that began before the socket's replay position.

@@ -1,5 +1,5 @@
 import { sendSchema } from '@bunkside/rules/chat.js';
-import { randomUUID } from 'expo-crypto';
+import { generateRandomId } from '../../services/randomId';
 import { showToast } from '../../services/toast';
 import { discardMessage, enqueueMessage, updateDraft } from '../chatSlice';
 
@@ -18,7 +18,7 @@ export function submitDraft() {
     const { draft } = getState().chat;
     // The second press of a double tap finds the draft empty.
     const body = draft.body.trim() && parseBody(draft.body);
-    if (body) dispatch(enqueueMessage({ ...draft, body, clientId: randomUUID() }));
+    if (body) dispatch(enqueueMessage({ ...draft, body, clientId: generateRandomId() }));
   };
 }
 

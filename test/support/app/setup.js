@@ -26,7 +26,7 @@ jest.mock('react-native-modal-datetime-picker', () => {
 });
 // Silences the deprecation notice that @react-navigation/stack triggers by importing InteractionManager.
 jest.mock('react-native/Libraries/Utilities/warnOnce');
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-crypto', () => ({ getRandomValues: require('node:crypto').getRandomValues }));
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), useFonts: () => [true, null] }));
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => ({ type: 'opened' })) }));
 jest.mock('expo-constants', () => ({
