@@ -78,7 +78,8 @@ async function startDevelopment() {
     ...createAdapters(settings),
     geocoder: createTownGeocoder(),
     mapConfig: createTownMapConfig(),
-    logOptions: { level: 'warn' },
+    // Unlike production logs, these include error messages.
+    logOptions: { level: 'warn', serializers: { err: (error) => error.stack } },
   });
   await seedDatabase(server.context);
   printAddressesAndLogins();
