@@ -22,6 +22,7 @@ const TRANSFORMED_PACKAGES = [
   '@hookform',
   'supercluster',
   'kdbush',
+  'uuid',
 ];
 
 function createProject(platform) {

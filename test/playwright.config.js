@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { LAUNCH_OPTIONS } from './support/chromium.js';
 
@@ -5,7 +6,7 @@ export default defineConfig({
   outputDir: '../output/test-results',
   fullyParallel: true,
   forbidOnly: true,
-  workers: '75%',
+  workers: Math.max(2, availableParallelism() - 1),
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

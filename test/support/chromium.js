@@ -5,6 +5,8 @@ export const LAUNCH_OPTIONS = {
   args: [
     // Software WebGL lets the map render on a machine without a GPU.
     '--enable-unsafe-swiftshader',
+    // Compositing on that emulated GPU costs far more than Chromium's own software compositor.
+    '--disable-gpu-compositing',
     // No host name resolves, so a link that a test forgets to intercept cannot leave the machine.
     '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
   ],

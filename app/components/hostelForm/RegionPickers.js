@@ -12,8 +12,8 @@ export default function RegionPickers({ form }) {
   useEffect(() => {
     if (getValues('timezone')) return;
     const { timezone, currency } = getRegionDefaults(new Intl.DateTimeFormat().resolvedOptions().timeZone);
-    setValue('timezone', timezone);
-    setValue('currency', currency);
+    setValue('timezone', timezone, { shouldValidate: true });
+    setValue('currency', currency, { shouldValidate: true });
   }, [getValues, setValue]);
 
   return (
