@@ -23,6 +23,7 @@ export class Room {
   isBehind = false;
   #context;
   #lastSeq = null;
+  #nextExpiryMs = Infinity;
   #lastTask = Promise.resolve();
   #queuedCatchUp = null;
 
@@ -75,9 +76,8 @@ export class Room {
     });
   }
 
-  hasExpiredSessions(now) {
-    for (const connection of this.connections) if (isExpired(connection, now)) return true;
-    return false;
+  isExpiryCheckDue(now) {
+    return this.#nextExpiryMs <= now.getTime();
   }
 
   waitUntilIdle() {
@@ -115,7 +115,8 @@ export class Room {
   }
 
   async #deliverEvents(events) {
-    await this.#recheckSessions(new Set(events.map((event) => event.subject_id)));
+    const changes = events.filter((event) => event.event_type !== 'new');
+    await this.#recheckSessions(new Set(changes.map((event) => event.subject_id)));
 
     const isPersonal = events.some(isPersonalEvent);
     const sharedFrames = this.#encodeEvents(events, null);
@@ -147,21 +148,19 @@ export class Room {
   /** Reloads the sessions of `changedIds` and of stays that have run out. */
   async #recheckSessions(changedIds) {
     const now = this.#context.clock.now();
-    const affected = [...this.connections].filter(
-      (connection) =>
-        connection.session && (changedIds.has(connection.session.id) || isExpired(connection, now)),
-    );
-    if (affected.length === 0) return;
+    if (changedIds.size === 0 && !this.isExpiryCheckDue(now)) return;
 
-    const sessions = await loadSessions(
-      this.#context,
-      affected.map(({ claims }) => claims),
+    const affected = [...this.connections].filter(
+      (connection) => changedIds.has(connection.session?.id) || getExpiryMs(connection) <= now.getTime(),
     );
+    const claimsList = affected.map(({ claims }) => claims);
+    const sessions = affected.length > 0 ? await loadSessions(this.#context, claimsList) : [];
     affected.forEach((connection, index) => {
       const isAdmitted =
         this.#applySession(connection, sessions[index]) && sessions[index].kind !== 'waitingGuest';
       if (isAdmitted && !connection.isReady) this.#markReady(connection);
     });
+    this.#nextExpiryMs = Math.min(...[...this.connections].map(getExpiryMs));
   }
 
   /** Stores `session` and returns true, or closes the connection when it has no access. */
@@ -174,6 +173,7 @@ export class Room {
       return false;
     }
     connection.session = session;
+    this.#nextExpiryMs = Math.min(this.#nextExpiryMs, getExpiryMs(connection));
     return true;
   }
 
@@ -183,6 +183,6 @@ export class Room {
   }
 }
 
-function isExpired({ session }, now) {
-  return session?.role === 'guest' && session.accessEndsAt.getTime() <= now.getTime();
+function getExpiryMs({ session }) {
+  return session?.accessEndsAt?.getTime() ?? Infinity;
 }

@@ -46,7 +46,7 @@ export async function registerGateway(server, context) {
     const now = context.clock.now();
     for (const room of rooms.values()) {
       if (room.connections.size === 0) rooms.delete(room.hostelId);
-      else if (room.isBehind || room.hasExpiredSessions(now)) room.catchUp();
+      else if (room.isBehind || room.isExpiryCheckDue(now)) room.catchUp();
     }
   }
 
