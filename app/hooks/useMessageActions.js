@@ -2,7 +2,7 @@ import { PIN_DURATION_MS } from '@bunkside/rules/chat.js';
 import { HOUR_MS } from '@bunkside/rules/time.js';
 import { useMemo } from 'react';
 import { useDispatch } from 'react-redux';
-import { callChatEndpoint } from '../services/api/chatApi';
+import { callChatEndpoint } from '../services/api/messageApi';
 import { confirmAction } from '../services/confirm';
 import { showToast } from '../services/toast';
 import { refreshStaleHistory } from '../store/chat/history';

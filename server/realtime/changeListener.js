@@ -14,7 +14,7 @@ export async function startChangeListener({ settings, log }, { onChange, onRecon
   const stopController = new AbortController();
   const { signal } = stopController;
 
-  async function connect() {
+  async function connectClient() {
     const client = new pg.Client({
       connectionString: settings.databaseUrl,
       connectionTimeoutMillis: TIMEOUT_MS,
@@ -42,14 +42,16 @@ export async function startChangeListener({ settings, log }, { onChange, onRecon
     await monitorConnection(firstClient);
     while (!signal.aborted) {
       await sleep(RECONNECT_DELAY_MS);
-      const client = await connect().catch((error) => log.warn({ err: error }, 'LISTEN reconnection failed'));
+      const client = await connectClient().catch((error) =>
+        log.warn({ err: error }, 'LISTEN reconnection failed'),
+      );
       if (!client) continue;
       onReconnect();
       await monitorConnection(client);
     }
   }
 
-  const listening = keepListening(await connect());
+  const listening = keepListening(await connectClient());
   return async function stopListener() {
     stopController.abort();
     await listening;

@@ -27,7 +27,7 @@ export function createFrameHandler({ tokens, clock, log }, { openRoom, sendQueue
     return httpError;
   }
 
-  async function authenticate(connection, frame) {
+  async function authenticateConnection(connection, frame) {
     const claims = frame.type === 'auth' ? tokens.verify(frame.token) : null;
     if (!claims) throw findAccessError(null, 'member');
     if (!claims.hostelId) throw findAccessError({ kind: 'account' }, 'member');
@@ -53,7 +53,7 @@ export function createFrameHandler({ tokens, clock, log }, { openRoom, sendQueue
     }
     const frame = parseFrame(data);
     if (!this.authentication) {
-      this.authentication = authenticate(this, frame).catch((error) =>
+      this.authentication = authenticateConnection(this, frame).catch((error) =>
         this.closeWithError(reportError(error)),
       );
       return;

@@ -1,6 +1,6 @@
 import { MESSAGE_PAGE_SIZE } from '@bunkside/rules/chat.js';
 import { createAsyncThunk } from '@reduxjs/toolkit';
-import { callChatEndpoint } from '../../services/api/chatApi';
+import { callChatEndpoint } from '../../services/api/messageApi';
 
 /** Loads the latest page and the pins. It supersedes a history request that is in flight. */
 export const loadLatestMessages = createAsyncThunk('chat/loadLatestMessages', async (_, { dispatch }) => {

@@ -1,5 +1,5 @@
 import { createAsyncThunk } from '@reduxjs/toolkit';
-import { callChatEndpoint } from '../../services/api/chatApi';
+import { callChatEndpoint } from '../../services/api/messageApi';
 
 /** Saves the reaction `{ messageId, personId, emoji }`, which shows as pending meanwhile. A null `emoji` removes it. */
 export const saveReaction = createAsyncThunk(

@@ -1,6 +1,6 @@
 import { baseApi } from './baseApi';
 
-const chatApi = baseApi.injectEndpoints({
+const messageApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     // The two reads are mutations because chatSlice stores their results, and because a query would share
     // a request that began before the socket's replay position.
@@ -20,5 +20,5 @@ const chatApi = baseApi.injectEndpoints({
 /** Thunk that resolves with the endpoint's response body, and leaves no result in the API cache. */
 export function callChatEndpoint(endpointName, argument) {
   return (dispatch) =>
-    dispatch(chatApi.endpoints[endpointName].initiate(argument, { track: false })).unwrap();
+    dispatch(messageApi.endpoints[endpointName].initiate(argument, { track: false })).unwrap();
 }
