@@ -5,7 +5,7 @@ import { useSession } from './useSession';
 
 /**
  * Manages the form field `name`: a list of photos, or one photo or null when `isSingle`.
- * A photo is its URL, or `{ asset, progress, error? }` until its upload succeeds.
+ * A photo is its URL, or `{ asset, progress, error?, canRetry? }` until its upload succeeds.
  */
 export function usePhotoUploads({ form, name, isSingle }) {
   const { token } = useSession();
@@ -27,7 +27,7 @@ export function usePhotoUploads({ form, name, isSingle }) {
         await uploadPhoto(asset, { token, onProgress: (progress) => replaceUpload({ asset, progress }) }),
       );
     } catch (error) {
-      replaceUpload({ asset, progress: 0, error: error.message });
+      replaceUpload({ asset, progress: 0, error: error.message, canRetry: error.code !== 'unusable_photo' });
       showToast(error.message);
     }
   }

@@ -40,7 +40,7 @@ export default function PhotoTile({ photo, position, isCover, onRemove, onRetry,
         style={styles.topRight}
         onPress={onRemove}
       />
-      {Boolean(photo.error) && (
+      {photo.canRetry && (
         <IconButton
           icon="refresh"
           label={`Retry photo ${position}`}
