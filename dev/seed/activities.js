@@ -8,6 +8,15 @@ function createMeetingPoint(label, houseNumber, streetName) {
 /** `covers` name drawings in app/assets/covers. The first `guestCount` guests who are still staying sign up. */
 export const WEEK_ACTIVITIES = [
   {
+    dayOffset: -1,
+    time: '19:30',
+    title: 'Tapas evening',
+    price: '10',
+    capacity: 12,
+    covers: ['food'],
+    guestCount: 8,
+  },
+  {
     dayOffset: 1,
     time: '10:30',
     title: 'Old town walking tour',
