@@ -189,7 +189,10 @@ describe('a form’s map preview', () => {
     await act(() => jest.advanceTimersByTimeAsync(1000));
   }
 
-  afterEach(() => View.prototype.measureInWindow.mockReset());
+  afterEach(() => {
+    View.prototype.measureInWindow.mockReset();
+    Mapbox.setAccessToken.mockResolvedValue();
+  });
 
   test('starts once it lies in the window', async () => {
     await renderPreview({ top: 200 });
@@ -207,7 +210,7 @@ describe('a form’s map preview', () => {
   });
 
   test('is removed when Mapbox fails to start, and the form keeps its text', async () => {
-    Mapbox.setAccessToken.mockRejectedValueOnce(new Error('Native module unavailable'));
+    Mapbox.setAccessToken.mockRejectedValue(new Error('Native module unavailable'));
     await renderPreview({ top: 200 });
     await act(() => jest.advanceTimersByTimeAsync(3000));
     expect(screen.queryByTestId('map-preview')).toBeNull();
