@@ -19,6 +19,22 @@ async function waitForServiceWorker(page) {
   await expect.poll(() => page.evaluate(() => navigator.serviceWorker.controller !== null)).toBe(true);
 }
 
+/**
+ * Simulates returns to the tab until a new worker controls the page. One return may not suffice: a browser
+ * merges an update check into one in progress, and delays activation while the old worker is running.
+ */
+async function waitForNewServiceWorker(page) {
+  const oldWorker = await page.evaluateHandle(() => navigator.serviceWorker.controller);
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('ServiceWorker.enable');
+  await expect(async () => {
+    const isWaiting = await page.evaluate(async () => (await navigator.serviceWorker.ready).waiting !== null);
+    if (isWaiting) await devTools.send('ServiceWorker.stopAllWorkers');
+    else await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+    expect(await oldWorker.evaluate((worker) => worker === navigator.serviceWorker.controller)).toBe(false);
+  }).toPass({ intervals: [2000] });
+}
+
 async function reloadOffline(page, cachedTexts) {
   await waitForServiceWorker(page);
   for (const text of cachedTexts) await expect.poll(() => readCache(page)).toContain(text);
@@ -189,12 +205,7 @@ test('an open app picks up a new release on the next change of tab', async ({
 
   faultProxy.rewriteText = (path, text) =>
     text.replace('<html', '<html data-release="2"').replace(/(url:"index\.html",revision:")/, '$1new');
-  await page.evaluate(() => {
-    document.dispatchEvent(new Event('visibilitychange'));
-    return new Promise((resolve) =>
-      navigator.serviceWorker.addEventListener('controllerchange', () => resolve()),
-    );
-  });
+  await waitForNewServiceWorker(page);
   await openTab(page, 'Activities');
 
   await expect(page.locator('html')).toHaveAttribute('data-release', '2');
