@@ -1,3 +1,4 @@
+import { maxHeaderSize } from 'node:http';
 import { MAX_JSON_BODY_BYTES } from '@bunkside/rules/limits.js';
 import Fastify from 'fastify';
 import { registerAccessRoutes } from './access/routes.js';
@@ -8,7 +9,7 @@ import { registerHostelRoutes } from './hostels/routes.js';
 import { registerBrowserApp } from './http/browserApp.js';
 import { registerErrorHandler } from './http/errorHandler.js';
 import { registerHealthRoute } from './http/healthRoute.js';
-import { acceptEmptyBodies } from './http/input.js';
+import { acceptEmptyBodies, escapeMalformedUrl } from './http/input.js';
 import { createLoggingOptions, registerRequestLog } from './http/logging.js';
 import { registerSecurityHeaders } from './http/securityHeaders.js';
 import { registerInsightRoutes } from './insights/routes.js';
@@ -55,6 +56,9 @@ export async function buildServer({ logOptions, ...dependencies }) {
     trustProxy: settings.trustProxy,
     // A proxy can send one more request on an open connection during shutdown. It is served, not refused.
     return503OnClosing: false,
+    // The router would refuse a malformed or long path itself, without our headers and error format.
+    rewriteUrl: escapeMalformedUrl,
+    routerOptions: { maxParamLength: maxHeaderSize },
     ...createLoggingOptions(logOptions),
   });
   const context = { ...dependencies, tokens: createTokenService(dependencies), log: server.log };

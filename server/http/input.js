@@ -46,3 +46,14 @@ export function acceptEmptyBodies(server) {
     done();
   });
 }
+
+/** Returns the request's URL with malformed percent-encoding escaped, so that it is routed like any other. */
+export function escapeMalformedUrl({ url }) {
+  const [path] = url.split('?', 1);
+  try {
+    decodeURIComponent(path);
+    return url;
+  } catch {
+    return path.replaceAll('%', '%25') + url.slice(path.length);
+  }
+}

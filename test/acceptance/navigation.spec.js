@@ -54,3 +54,11 @@ test('a screen whose download failed opens on a retry', async ({ openApp }) => {
 
   await expect(getField(page, 'Email')).toBeVisible();
 });
+
+for (const path of ['chat%', '%E0%A4%A', 'info?from=100%', 'info.', 'no/such.screen']) {
+  test(`the damaged address "${path}" opens Info`, async ({ server, openApp }) => {
+    const page = await openApp((await createHostel(server)).owner, path);
+
+    await expect(page.getByRole('tab', { name: 'Info' })).toHaveAttribute('aria-selected', 'true');
+  });
+}

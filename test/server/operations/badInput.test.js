@@ -116,6 +116,15 @@ for (const [route, { allowed }] of Object.entries(ROUTE_CATALOG)) {
   });
 }
 
+test('a malformed id answers 404, exactly as a missing record does', async () => {
+  const { owner } = await createHostel(server);
+
+  for (const id of MALFORMED_PARAMETERS) {
+    const { status, body } = await owner.get(`/activities/${id}`);
+    assert.deepEqual([status, body.code], [404, 'not_found'], id);
+  }
+});
+
 test('a body that is malformed or deeply nested answers 400', async () => {
   for (const body of MALFORMED_TEXTS) {
     const response = await fetch(`${server.url}/guest/join`, {
