@@ -46,6 +46,7 @@ export const staffSignUpSchema = createSchema({
 export const staffSignInSchema = createSchema({
   email: createEmailField({ required: true }),
   password: createPasswordField('Password'),
+  inviteCode: createInviteCodeField(),
 });
 
 export const resetRequestSchema = createSchema({ email: createEmailField({ required: true }) });

@@ -1,4 +1,5 @@
 import { staffSignUpSchema } from '@bunkside/rules/staffAccounts.js';
+import { useState } from 'react';
 import AuthScreen from '../components/AuthScreen';
 import Button from '../components/Button';
 import { getNextKeyProps } from '../components/form/returnKeyProps';
@@ -6,6 +7,7 @@ import TextField from '../components/form/TextField';
 import Notice from '../components/Notice';
 import InviteCodeField from '../components/staff/InviteCodeField';
 import NewPasswordField from '../components/staff/NewPasswordField';
+import SignInForm from '../components/staff/SignInForm';
 import { useAppForm } from '../hooks/useAppForm';
 import { useFragmentParameter } from '../hooks/useFragmentParameter';
 import { useLeaveGuard } from '../hooks/useLeaveGuard';
@@ -21,13 +23,26 @@ export default function StaffSignUpScreen({ navigation }) {
     defaultValues: { name: '', email: '', password: '', inviteCode: linkedInviteCode ?? '' },
     onSubmit: useSessionMutation(accountApi.endpoints.signUpStaff),
   });
-  useLeaveGuard(form.hasUnsavedChanges);
+  const [isSigningIn, setIsSigningIn] = useState(false);
+  useLeaveGuard(form.hasUnsavedChanges && !isSigningIn);
 
+  // A route parameter would put the code in the address, so an invitee signs in on this screen.
+  function openSignIn() {
+    if (form.getValues('inviteCode')) setIsSigningIn(true);
+    else navigation.popTo('StaffSignIn');
+  }
+
+  if (isSigningIn) {
+    return (
+      <SignInForm inviteCode={form.getValues('inviteCode')} onCreateAccount={() => setIsSigningIn(false)} />
+    );
+  }
   return (
     <AuthScreen
       compact
       title="Create your account"
       subtitle={linkedInviteCode ? 'You’ve been invited to join the team.' : 'For hostel owners and staff.'}
+      footer={<Button label="Create account" busy={form.isSaving} onPress={form.submit} />}
     >
       {hasOpenSession && <Notice message="Your staff account replaces your guest profile on this device." />}
       <TextField
@@ -46,12 +61,7 @@ export default function StaffSignUpScreen({ navigation }) {
         form={form}
         hint={linkedInviteCode ? 'Filled in from your invite.' : 'Adding your own hostel? Leave this empty.'}
       />
-      <Button label="Create account" busy={form.isSaving} onPress={form.submit} />
-      <Button
-        label="I already have an account"
-        variant="text"
-        onPress={() => navigation.popTo('StaffSignIn')}
-      />
+      <Button label="I already have an account" variant="text" onPress={openSignIn} />
     </AuthScreen>
   );
 }

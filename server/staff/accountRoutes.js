@@ -14,7 +14,7 @@ import { createTokenResponse } from './accounts.js';
 import { joinHostelStaff } from './inviteRedemption.js';
 import { checkResetToken, requestPasswordReset, resetPassword } from './passwordReset.js';
 import { changePassword } from './passwords.js';
-import { authenticateAccount } from './signIn.js';
+import { signInAccount } from './signIn.js';
 import { createAccount } from './signUp.js';
 
 export function registerAccountRoutes(server, context) {
@@ -27,8 +27,10 @@ export function registerAccountRoutes(server, context) {
   });
 
   server.post('/staff/signin', allowAccess('public'), async ({ body, ip }) => {
-    const credentials = parseInput(staffSignInSchema, body);
-    const account = await authenticateAccount(context, { ...credentials, ipAddress: normalizeIpAddress(ip) });
+    const account = await signInAccount(context, {
+      ...parseInput(staffSignInSchema, body),
+      ipAddress: normalizeIpAddress(ip),
+    });
     return createTokenResponse(context, account);
   });
 

@@ -52,6 +52,20 @@ test('an invited person signs up from the shared link, and is signed out when re
   await expectSignedOut(staffPage);
 });
 
+test('an invitee who has an account signs in without retyping the code', async ({ server, openApp }) => {
+  const { owner } = await createHostel(server);
+  const { body: invite } = await owner.post('/invites');
+  const account = await createAccount(server);
+  const page = await openApp(null, invite.url.split('/app/')[1]);
+
+  await getButton(page, 'I already have an account').click();
+  await getField(page, 'Email').fill(account.row.email);
+  await getField(page, 'Password').fill(STAFF_PASSWORD);
+  await getButton(page, 'Sign in').click();
+
+  await expectHome(page);
+});
+
 test('an account without a hostel signs in and enters an invite code', async ({ server, openApp }) => {
   const { owner } = await createHostel(server);
   const { body: invite } = await owner.post('/invites');

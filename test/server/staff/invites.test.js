@@ -40,6 +40,37 @@ test('signing up with an invite makes the account staff of its hostel', async ()
   assert.deepEqual({ role, hostelId }, { role: 'staff', hostelId: hostel.id });
 });
 
+function signInWithInvite(account, inviteCode, password = STAFF_PASSWORD) {
+  return server.anonymous.post('/staff/signin', { email: account.row.email, password, inviteCode });
+}
+
+test('signing in with an invite makes an account without a hostel staff', async () => {
+  const { hostel, invite } = await createHostelWithInvite();
+
+  const { body } = await signInWithInvite(await createAccount(server), invite.code);
+
+  assert.equal(server.context.tokens.verify(body.token).hostelId, hostel.id);
+});
+
+test('signing in with a wrong password leaves the invite unused', async () => {
+  const { owner, invite } = await createHostelWithInvite();
+
+  const { status } = await signInWithInvite(await createAccount(server), invite.code, 'wrong password');
+
+  assert.equal(status, 401);
+  assert.equal((await owner.get('/invites')).body.length, 1);
+});
+
+test('staff can sign in with the invite that they have used', async () => {
+  const { hostel, invite } = await createHostelWithInvite();
+  const account = await createAccount(server);
+  await redeemInvite(account, invite);
+
+  const { body } = await signInWithInvite(account, invite.code);
+
+  assert.equal(server.context.tokens.verify(body.token).hostelId, hostel.id);
+});
+
 test('an existing account without a hostel redeems an invite', async () => {
   const { hostel, invite } = await createHostelWithInvite();
 
