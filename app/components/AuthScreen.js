@@ -7,14 +7,18 @@ import { KeyboardAwareScrollView } from '../services/keyboard';
 import AppText from './AppText';
 import Logo from './art/Logo';
 import BackButton from './BackButton';
-import Entrance from './Entrance';
 import InvalidFieldScroller from './form/InvalidFieldScroller';
 import Gradient from './Gradient';
 import OfflineBanner from './OfflineBanner';
+import Panel from './Panel';
 import StatusBarBackdrop from './StatusBarBackdrop';
+import StickyBar, { KEYBOARD_CLEARANCE } from './StickyBar';
 
-/** The frame of the join and sign-in screens: the logo on a gradient, and a panel. `compact` suits long forms. */
-export default function AuthScreen({ title, subtitle, compact = false, children }) {
+/**
+ * The frame of the join and sign-in screens: the logo on a gradient, a Panel, and `footer` in a StickyBar.
+ * `compact` suits long forms.
+ */
+export default function AuthScreen({ title, subtitle, compact = false, footer, children }) {
   const scrollViewRef = useRef(null);
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -24,27 +28,30 @@ export default function AuthScreen({ title, subtitle, compact = false, children 
 
   return (
     <View style={styles.screen}>
-      <KeyboardAwareScrollView ref={scrollViewRef} bottomOffset={96} keyboardShouldPersistTaps="handled">
+      <KeyboardAwareScrollView
+        ref={scrollViewRef}
+        bottomOffset={KEYBOARD_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+      >
         <Gradient style={[styles.header, { height: headerHeight, paddingTop: insets.top }]}>
           <BackButton style={[styles.back, { top: insets.top + SPACING.lg }]} />
           <View style={[styles.disc, { width: discSize, height: discSize }]}>
             <Logo size={discSize * 0.62} />
           </View>
         </Gradient>
-        <View style={[styles.panel, { paddingBottom: insets.bottom + SPACING.xxl }]}>
-          <Entrance style={styles.content}>
-            <View style={styles.titles}>
-              <AppText role="heading" variant="tabTitle">
-                {title}
-              </AppText>
-              {Boolean(subtitle) && <AppText color="muted">{subtitle}</AppText>}
-            </View>
-            <OfflineBanner />
-            <InvalidFieldScroller scrollViewRef={scrollViewRef}>{children}</InvalidFieldScroller>
-          </Entrance>
-        </View>
+        <Panel gap="lg">
+          <View style={styles.titles}>
+            <AppText role="heading" variant="tabTitle">
+              {title}
+            </AppText>
+            {Boolean(subtitle) && <AppText color="muted">{subtitle}</AppText>}
+          </View>
+          <OfflineBanner />
+          <InvalidFieldScroller scrollViewRef={scrollViewRef}>{children}</InvalidFieldScroller>
+        </Panel>
       </KeyboardAwareScrollView>
       <StatusBarBackdrop />
+      {footer && <StickyBar>{footer}</StickyBar>}
     </View>
   );
 }
@@ -60,13 +67,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.white,
     boxShadow: SHADOWS.card,
   },
-  panel: {
-    marginTop: -RADIUS.panel,
-    padding: SPACING.xxl,
-    borderTopLeftRadius: RADIUS.panel,
-    borderTopRightRadius: RADIUS.panel,
-    backgroundColor: colors.card,
-  },
-  content: { gap: SPACING.lg },
   titles: { gap: SPACING.xs },
 }));

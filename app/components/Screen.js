@@ -7,10 +7,7 @@ import Entrance from './Entrance';
 import InvalidFieldScroller from './form/InvalidFieldScroller';
 import Header from './Header';
 import StatusBarBackdrop from './StatusBarBackdrop';
-import StickyBar from './StickyBar';
-
-// Space kept between a focused field and the keyboard, for the sticky bar and the field's error.
-const KEYBOARD_CLEARANCE = 140;
+import StickyBar, { KEYBOARD_CLEARANCE } from './StickyBar';
 
 /**
  * The frame of a screen: Header (which receives the remaining props), content, and `footer` in a StickyBar.

@@ -4,6 +4,9 @@ import { useBottomInset } from '../hooks/useBottomInset';
 import { createThemedStyles } from '../hooks/useTheme';
 import { KeyboardStickyView } from '../services/keyboard';
 
+/** Space to keep between a focused field and the keyboard, for this bar and the field's error. */
+export const KEYBOARD_CLEARANCE = 140;
+
 /** The bottom bar that holds a screen's main button. It rises with the keyboard. */
 export default function StickyBar({ children }) {
   const styles = useStyles();

@@ -5,9 +5,9 @@ import { RADIUS, SPACING } from '../../constants/layout';
 import { createThemedStyles } from '../../hooks/useTheme';
 import AppText from '../AppText';
 import Logo from '../art/Logo';
-import Entrance from '../Entrance';
 import Gradient from '../Gradient';
 import OfflineBanner from '../OfflineBanner';
+import Panel from '../Panel';
 import Row from '../Row';
 import StatusBarBackdrop from '../StatusBarBackdrop';
 
@@ -29,18 +29,16 @@ export default function HeroScreen({ picture, title, message, children }) {
           </Row>
           <Image source={picture} accessibilityLabel="" contentFit="contain" style={styles.picture} />
         </Gradient>
-        <View style={[styles.panel, { paddingBottom: insets.bottom + SPACING.xl }]}>
-          <Entrance style={styles.body}>
-            <AppText role="heading" variant="detailTitle">
-              {title}
-            </AppText>
-            <AppText color="muted" style={styles.message}>
-              {message}
-            </AppText>
-            <OfflineBanner />
-            {children}
-          </Entrance>
-        </View>
+        <Panel gap="md">
+          <AppText role="heading" variant="detailTitle">
+            {title}
+          </AppText>
+          <AppText color="muted" style={styles.message}>
+            {message}
+          </AppText>
+          <OfflineBanner />
+          {children}
+        </Panel>
       </ScrollView>
       <StatusBarBackdrop />
     </View>
@@ -53,13 +51,5 @@ const useStyles = createThemedStyles((colors) => ({
   hero: { flexGrow: 1, paddingHorizontal: SPACING.xxl, paddingBottom: RADIUS.panel + SPACING.sm },
   logoDisc: { padding: SPACING.sm, borderRadius: RADIUS.full, backgroundColor: colors.white },
   picture: { flexGrow: 1, minHeight: 120, marginHorizontal: -SPACING.lg },
-  panel: {
-    marginTop: -RADIUS.panel,
-    padding: SPACING.xxl,
-    borderTopLeftRadius: RADIUS.panel,
-    borderTopRightRadius: RADIUS.panel,
-    backgroundColor: colors.card,
-  },
-  body: { gap: SPACING.md },
   message: { marginTop: -SPACING.xs, marginBottom: SPACING.sm },
 }));

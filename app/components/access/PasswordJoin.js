@@ -3,8 +3,9 @@ import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import AuthScreen from '../AuthScreen';
 import { getNextKeyProps } from '../form/returnKeyProps';
 import TextField from '../form/TextField';
-import GuestDetailsForm from './GuestDetailsForm';
+import GuestDetailsFields from './GuestDetailsFields';
 import HostelField from './HostelField';
+import JoinFooter from './JoinFooter';
 import LockoutNotice from './LockoutNotice';
 
 export default function PasswordJoin() {
@@ -13,7 +14,12 @@ export default function PasswordJoin() {
   useLeaveGuard(form.hasUnsavedChanges);
 
   return (
-    <AuthScreen compact title="Join your hostel" subtitle="Reception will give you the password.">
+    <AuthScreen
+      compact
+      title="Join your hostel"
+      subtitle="Reception will give you the password."
+      footer={<JoinFooter form={form} disabled={isLocked} />}
+    >
       <HostelField form={form} />
       <TextField
         form={form}
@@ -25,7 +31,7 @@ export default function PasswordJoin() {
         {...getNextKeyProps(form, 'displayName')}
       />
       {isLocked && <LockoutNotice endMs={lockoutEndMs} onEnd={endLockout} />}
-      <GuestDetailsForm form={form} disabled={isLocked} />
+      <GuestDetailsFields form={form} disabled={isLocked} />
     </AuthScreen>
   );
 }

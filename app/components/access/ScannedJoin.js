@@ -5,14 +5,20 @@ import { openDeviceApp } from '../../services/links';
 import AuthScreen from '../AuthScreen';
 import Button from '../Button';
 import Notice from '../Notice';
-import GuestDetailsForm from './GuestDetailsForm';
+import GuestDetailsFields from './GuestDetailsFields';
+import JoinFooter from './JoinFooter';
 
 export default function ScannedJoin({ hostel, joinKey, hasOtherStay }) {
   const { data: me } = useMe();
   const { form } = useJoinForm({ hostelId: hostel.id, joinKey });
 
   return (
-    <AuthScreen compact title={`Welcome to ${hostel.name}`} subtitle="All we need is your name.">
+    <AuthScreen
+      compact
+      title={`Welcome to ${hostel.name}`}
+      subtitle="All we need is your name."
+      footer={<JoinFooter form={form} submitLabel={hasOtherStay ? 'Leave and join' : 'Join'} />}
+    >
       {hasOtherStay && (
         <Notice
           tone="warning"
@@ -21,7 +27,7 @@ export default function ScannedJoin({ hostel, joinKey, hasOtherStay }) {
           message="Joining here ends that stay and cancels your sign-ups there."
         />
       )}
-      <GuestDetailsForm form={form} submitLabel={hasOtherStay ? 'Leave and join' : 'Join'} />
+      <GuestDetailsFields form={form} />
       {Platform.OS === 'web' && (
         <Button
           label="Have the app? Open it"
