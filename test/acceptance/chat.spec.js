@@ -3,12 +3,11 @@ import { expect, getButton, getField, openPopup, openTab, test } from '../suppor
 import {
   chooseMessageOption,
   getMessage,
-  insertMessage,
   longPressMessage,
   scrollChat,
   sendMessage,
 } from '../support/chatSteps.js';
-import { createActivity, createGuest, createHostel } from '../support/factories.js';
+import { createActivity, createGuest, createHostel, insertMessage } from '../support/factories.js';
 
 async function createRoom(server) {
   const hostel = await createHostel(server);

@@ -1,6 +1,6 @@
 import { expect, getButton, getField, getToast, openTab, test } from '../support/browserTest.js';
-import { getMessage, insertMessage } from '../support/chatSteps.js';
-import { createActivity, createGuest, createHostel } from '../support/factories.js';
+import { getMessage } from '../support/chatSteps.js';
+import { createActivity, createGuest, createHostel, insertMessage } from '../support/factories.js';
 
 // Longer than the app's heartbeat interval plus its request timeout.
 const STALL_TIMEOUT_MS = 60_000;
@@ -20,17 +20,17 @@ async function waitForServiceWorker(page) {
 }
 
 /**
- * Simulates returns to the tab until a new worker controls the page. One return may not suffice: a browser
- * merges an update check into one in progress, and delays activation while the old worker is running.
+ * Simulates a return to the tab, and waits until a new worker controls the page. A request that arrives while
+ * Chromium stops the old worker restarts it, and activation then waits for its idle timeout, which this skips.
  */
-async function waitForNewServiceWorker(page) {
+async function updateServiceWorker(page) {
   const oldWorker = await page.evaluateHandle(() => navigator.serviceWorker.controller);
   const devTools = await page.context().newCDPSession(page);
   await devTools.send('ServiceWorker.enable');
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
   await expect(async () => {
     const isWaiting = await page.evaluate(async () => (await navigator.serviceWorker.ready).waiting !== null);
     if (isWaiting) await devTools.send('ServiceWorker.stopAllWorkers');
-    else await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
     expect(await oldWorker.evaluate((worker) => worker === navigator.serviceWorker.controller)).toBe(false);
   }).toPass({ intervals: [2000] });
 }
@@ -205,7 +205,7 @@ test('an open app picks up a new release on the next change of tab', async ({
 
   faultProxy.rewriteText = (path, text) =>
     text.replace('<html', '<html data-release="2"').replace(/(url:"index\.html",revision:")/, '$1new');
-  await waitForNewServiceWorker(page);
+  await updateServiceWorker(page);
   await openTab(page, 'Activities');
 
   await expect(page.locator('html')).toHaveAttribute('data-release', '2');

@@ -2,14 +2,8 @@ import { DAY_MS, MINUTE_MS } from '@bunkside/rules/time.js';
 import { postNotice } from '../../server/chat/notices.js';
 import { expect, getButton, getField, openTab, test } from '../support/browserTest.js';
 import { captureScreen } from '../support/captureScreen.js';
-import {
-  chooseMessageOption,
-  getMessage,
-  insertMessage,
-  scrollChat,
-  sendMessage,
-} from '../support/chatSteps.js';
-import { createActivity, createGuest, createHostel, insertRow } from '../support/factories.js';
+import { chooseMessageOption, getMessage, scrollChat, sendMessage } from '../support/chatSteps.js';
+import { createActivity, createGuest, createHostel, insertRow, insertMessage } from '../support/factories.js';
 
 const QUESTION = 'Anyone up for Sintra tomorrow? I’m getting the 9:11 train.';
 const LAST_BODY = 'Meet at reception at 8:40?';

@@ -1,21 +1,4 @@
-import { queryRow, runTransaction } from '../../server/database/queries.js';
 import { expect, getButton, getField } from './browserTest.js';
-import { insertRow } from './factories.js';
-
-/** Inserts a message by `author`, which skips the rate limit. Connected clients receive it. */
-export function insertMessage(server, hostel, author, columns) {
-  return runTransaction(server.pool, async (transaction) => {
-    const { seq } = await queryRow(transaction, 'SELECT take_chat_seq($1, false) AS seq', [hostel.id]);
-    return insertRow({ pool: transaction }, 'messages', {
-      hostel_id: hostel.id,
-      seq,
-      author_id: author.id,
-      author_role: author.row.display_name ? 'guest' : 'staff',
-      sent_at: server.clock.now(),
-      ...columns,
-    });
-  });
-}
 
 export function getMessage(page, body) {
   return page.getByTestId('chat-message').filter({ has: page.getByText(body, { exact: true }) });

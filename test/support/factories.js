@@ -3,6 +3,7 @@
 import { randomUUID } from 'node:crypto';
 import { foldText } from '@bunkside/rules/text.js';
 import { DAY_MS, HOUR_MS } from '@bunkside/rules/time.js';
+import { queryRow, runTransaction } from '../../server/database/queries.js';
 import { insertRow as insertDatabaseRow } from '../../server/database/rows.js';
 import { generateSecretKey, hashPassword } from '../../server/sessions/secrets.js';
 import { createHttpClient } from './httpClient.js';
@@ -114,5 +115,20 @@ export function createActivity(server, hostel, columns = {}) {
     created_by: hostel.owner.id,
     created_at: now,
     ...columns,
+  });
+}
+
+/** Inserts a message by `author`, which skips the rate limit. Connected clients receive it. */
+export function insertMessage(server, hostel, author, columns) {
+  return runTransaction(server.pool, async (transaction) => {
+    const { seq } = await queryRow(transaction, 'SELECT take_chat_seq($1, false) AS seq', [hostel.id]);
+    return insertRow({ pool: transaction }, 'messages', {
+      hostel_id: hostel.id,
+      seq,
+      author_id: author.id,
+      author_role: author.row.display_name ? 'guest' : 'staff',
+      sent_at: server.clock.now(),
+      ...columns,
+    });
   });
 }

@@ -1,7 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { queryRow } from '../../../server/database/queries.js';
 import { sendPasswordResetMail } from '../../../server/staff/passwordReset.js';
-import { createAccount, createActivity, createGuest, createStaff, insertRow } from '../factories.js';
+import {
+  createAccount,
+  createActivity,
+  createGuest,
+  createStaff,
+  insertMessage,
+  insertRow,
+} from '../factories.js';
 import { uploadTestPhoto } from '../photos.js';
 
 /** Returns functions that each create one record in `hostel`, for a request to refer to. */
@@ -19,6 +25,14 @@ export function createRecordFactory(server, hostel) {
     createAccountEmail: async () => (await createAccount(server)).row.email,
     createInvite: async () => (await hostel.owner.post('/invites')).body,
     createPhotoUrl: () => uploadTestPhoto(hostel.owner),
+    createMessageId: async (authorId) =>
+      (
+        await insertMessage(server, hostel, hostel.owner, {
+          author_id: authorId,
+          author_role: 'guest',
+          body: 'Hello',
+        })
+      ).id,
     createPlaceId: () => insertRecord('places', { name: 'Museum', category: 'museum', lat: 0, lng: 0 }),
     createBarId: () => insertRecord('device_restrictions', { device_hash: randomUUID(), barred_at: now }),
     createReportId: async () =>
@@ -56,16 +70,6 @@ export function createRecordFactory(server, hostel) {
       ];
       await insertRecord('waitlist_entries', { activity_id: activityId, membership_id: guestId });
       return { activityId, guestId };
-    },
-
-    async createMessageId(authorId) {
-      const { id } = await queryRow(
-        server.pool,
-        `INSERT INTO messages (hostel_id, seq, author_id, author_role, body, sent_at)
-         VALUES ($1, take_chat_seq($1, false), $2, 'guest', 'Hello', $3) RETURNING id`,
-        [hostel.id, authorId, now],
-      );
-      return id;
     },
 
     async createResetToken() {
