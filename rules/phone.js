@@ -5,25 +5,48 @@ const MIN_DIGIT_COUNT = 3;
 // The 15 digits of E.164, after an international prefix such as 00.
 const MAX_DIGIT_COUNT = 17;
 
-// Notes whose digits are not dialled, such as "(until 22:00)" and "24/7".
-const NOTE_PATTERN = /\([^)]*\p{L}[^)]*\)|\b24(h|\/7)\b/giu;
+const MIN_FULL_NUMBER_DIGIT_COUNT = 7;
+
+// Notes whose digits are not dialled, in the order in which they are removed.
+const NOTE_PATTERNS = [
+  /\([^)]*\p{L}[^)]*\)/gu, // (until 22:00)
+  /\(\d\d?(\.\d\d)?\s*\p{Pd}\s*\d\d?(\.\d\d)?\)\s*$/gu, // (9-17)
+  /(^|\s)\d\d?\.[03]0\s*(\p{Pd}|to)\s*\d\d?\.[03]0\b/giu, // 8.00-22.30
+  /(\s\d\d?\p{Pd}|\b\d\d? to )?\b\d\d?(:\d\d|h\d\d|h|(\.\d\d)?\s?[ap]\.?m)\b/giu, // 08:00, 8h30, 8-10pm
+  /\b\d\d? to \d\d?\b/gi, // 9 to 17
+  /\b24(\/7|\/24|[\s-]?(h|hrs?|hours?))\b/gi, // 24 hours
+];
 const NUMBER_PATTERN = /\+?[\d\s()./\u2010-\u2015-]+/g;
 const EXTENSION_PATTERN = /\d[\s,]*(?:ext\.?|x)\s*(\d{1,6})\b/i;
 
-/** Returns the longest number in `phone`, reduced to its digits and leading plus sign. */
-function extractNumber(phone) {
-  const candidates = phone.normalize('NFKC').replace(NOTE_PATTERN, '').match(NUMBER_PATTERN) ?? [];
-  const numbers = candidates.map((candidate) =>
+function countDigits(text) {
+  return text.replace(/\D/g, '').length;
+}
+
+function isFullNumber(text) {
+  return countDigits(text) >= MIN_FULL_NUMBER_DIGIT_COUNT;
+}
+
+/** A slash separates two full numbers, but also an area code from its number, as in "030/1234567". */
+function splitAlternatives(candidate) {
+  const parts = candidate.split('/');
+  return parts.every(isFullNumber) ? parts : [candidate];
+}
+
+/** Returns the numbers in `phone`, longest first, each reduced to its digits and leading plus sign. */
+function extractNumbers(phone) {
+  const text = NOTE_PATTERNS.reduce((rest, pattern) => rest.replace(pattern, ''), phone.normalize('NFKC'));
+  const numbers = (text.match(NUMBER_PATTERN) ?? []).flatMap(splitAlternatives).map((candidate) =>
     // In "+44 (0)20", the trunk prefix is not dialled after the country code.
     candidate.replace(/(\d\s*)\(0\)/, '$1').replace(/[^+\d]/g, ''),
   );
-  return numbers.sort((first, second) => second.length - first.length)[0] ?? '';
+  return numbers.sort((first, second) => second.length - first.length);
 }
 
 export function buildPhoneUrl(phone) {
   const extension = EXTENSION_PATTERN.exec(phone)?.[1];
   // A comma makes the dialler pause before it sends the extension.
-  return `tel:${extractNumber(phone)}${extension ? `,${extension}` : ''}`;
+  return `tel:${extractNumbers(phone)[0] ?? ''}${extension ? `,${extension}` : ''}`;
 }
 
 export function createPhoneField() {
@@ -35,8 +58,9 @@ export function createPhoneField() {
     test(phone) {
       // textField reports invalid text. Skipping it here bounds the input of the patterns above.
       if (!textField.isValidSync(phone)) return true;
-      const digitCount = extractNumber(phone).replace('+', '').length;
-      return digitCount >= MIN_DIGIT_COUNT && digitCount <= MAX_DIGIT_COUNT;
+      const [number = '', secondNumber = ''] = extractNumbers(phone);
+      const digitCount = countDigits(number);
+      return digitCount >= MIN_DIGIT_COUNT && digitCount <= MAX_DIGIT_COUNT && !isFullNumber(secondNumber);
     },
   });
 }
