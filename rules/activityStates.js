@@ -16,7 +16,7 @@ export function isEditableStatus(status) {
 
 /** Returns the status at `now`. A cached record may have ended since it was read. */
 export function getCurrentStatus({ status, endAt }, now) {
-  return status === 'published' && new Date(endAt) <= new Date(now) ? 'past' : status;
+  return status === 'published' && hasEnded({ endAt }, now) ? 'past' : status;
 }
 
 export function isOnBoard(activity, now) {
@@ -25,6 +25,10 @@ export function isOnBoard(activity, now) {
 
 export function hasStarted({ startAt }, now) {
   return new Date(startAt) <= new Date(now);
+}
+
+export function hasEnded({ endAt }, now) {
+  return new Date(endAt) <= new Date(now);
 }
 
 export function isFull({ capacity, signupCount }) {

@@ -1,6 +1,15 @@
 // Every schedule returned here is `{ startAt, endAt }`, as timestamps with the hostel's offset.
-import { DEFAULT_DURATION_MS, shiftWallTime } from '@bunkside/rules/activitySchedule.js';
-import { countDaysBetween, DAY_MS, formatDate, getDatePart, getTimePart } from '@bunkside/rules/time.js';
+import { DEFAULT_DURATION_MS, getWallDurationMs, shiftWallTime } from '@bunkside/rules/activitySchedule.js';
+import { hasEnded } from '@bunkside/rules/activityStates.js';
+import {
+  addDays,
+  addMilliseconds,
+  countDaysBetween,
+  DAY_MS,
+  formatDate,
+  getDatePart,
+  getTimePart,
+} from '@bunkside/rules/time.js';
 import { formatTimestamp, parseTimestamp } from '@bunkside/rules/zonedTime.js';
 import { createValidationError } from '../http/errors.js';
 
@@ -51,13 +60,23 @@ export function moveScheduleToDate(schedule, date, timezone) {
   return resolveSchedule({ startAt, endAt: isEndSkipped ? null : endAt }, timezone, getDurationMs(schedule));
 }
 
+/** Changes the date, start time and duration of `schedule`, each only if it differs from `before` to `after`. */
+export function applyScheduleChange(schedule, { before, after }, timezone) {
+  const dayShift = countDaysBetween(getDatePart(before.startAt), getDatePart(after.startAt));
+  const isStartTimeChanged = getTimePart(before.startAt) !== getTimePart(after.startAt);
+  const isDurationChanged = getWallDurationMs(before) !== getWallDurationMs(after);
+  const { startAt } = isStartTimeChanged ? after : schedule;
+  const endAt = addMilliseconds(startAt, getWallDurationMs(isDurationChanged ? after : schedule));
+  return moveScheduleToDate({ startAt, endAt }, addDays(getDatePart(schedule.startAt), dayShift), timezone);
+}
+
 export function isSameSchedule(first, second) {
   return first.startAt === second.startAt && first.endAt === second.endAt;
 }
 
 /** Throws 400 when saving `activity` would publish it already ended. A draft may have any time. */
 export function assertNotEnded(activity, now) {
-  if (activity.status === 'published' && new Date(activity.endAt) <= now) {
+  if (activity.status === 'published' && hasEnded(activity, now)) {
     throw createValidationError({ startAt: 'That time has already passed' });
   }
 }

@@ -1,11 +1,11 @@
 import { canChangeStatus, isEditableStatus, isOverCapacity } from '@bunkside/rules/activityStates.js';
-import { addDays, countDaysBetween, formatDate, getDatePart } from '@bunkside/rules/time.js';
+import { formatDate } from '@bunkside/rules/time.js';
 import { HttpError } from '../http/errors.js';
 import { assertPhotosUsable } from '../photos/ownership.js';
 import { announceCancellations, announceMoves, announcePublication } from './activityNotices.js';
 import { mergeDetails } from './mergeDetails.js';
 import { repeatActivity } from './repeatActivity.js';
-import { isSameSchedule, moveScheduleToDate, resolveChangedSchedule } from './schedule.js';
+import { applyScheduleChange, isSameSchedule, resolveChangedSchedule } from './schedule.js';
 import { updateOccurrence } from './updateOccurrence.js';
 
 const ERROR_MESSAGES_BY_STATUS = {
@@ -27,12 +27,11 @@ function assertChangesAllowed(activity, { status, ...fields }) {
 function planUpdates(occurrences, changes, timezone) {
   const [first] = occurrences;
   const firstSchedule = resolveChangedSchedule(first, changes, timezone);
-  const dayShift = countDaysBetween(getDatePart(first.startAt), getDatePart(firstSchedule.startAt));
 
   function getScheduleChanges(previous) {
     if (isSameSchedule(first, firstSchedule)) return {};
     if (previous === first) return firstSchedule;
-    return moveScheduleToDate(firstSchedule, addDays(getDatePart(previous.startAt), dayShift), timezone);
+    return applyScheduleChange(previous, { before: first, after: firstSchedule }, timezone);
   }
 
   function getNextStatus({ status }) {

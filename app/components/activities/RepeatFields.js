@@ -8,11 +8,12 @@ import WeekdaysField from './WeekdaysField';
 
 const DEFAULT_REPEAT_DAYS = 28;
 
-function describeRepeat(startDate, repeat) {
+function describeRepeat(startDate, repeat, isInSeries) {
   if (!isCalendarDate(repeat.until) || repeat.weekdays.length === 0) return undefined;
   const repeatError = findRepeatError(startDate, repeat);
   if (repeatError) return repeatError;
   const dates = [startDate, ...listRepeatDates(startDate, repeat)];
+  if (isInSeries) return `Continues the series to ${formatDate(dates.at(-1))}.`;
   return `${dates.length} dates, from ${formatDate(startDate)} to ${formatDate(dates.at(-1))}. Each has its own sign-ups.`;
 }
 
@@ -46,7 +47,7 @@ export default function RepeatFields({ form, isInSeries }) {
             label="Until"
             minDate={addDays(startDate, 1)}
             maxDate={addDays(startDate, MAX_REPEAT_DAYS)}
-            hint={describeRepeat(startDate, repeat)}
+            hint={describeRepeat(startDate, repeat, isInSeries)}
           />
         </>
       )}

@@ -88,6 +88,15 @@ describe('repeating', () => {
     assert.deepEqual(await getBoardDates(staff), ['2027-07-10', '2027-07-11', '2027-07-12', '2027-07-13']);
   });
 
+  test('extending a series does not restore a deleted date', async () => {
+    const { staff } = await createBoardFixture(server);
+    await addActivity(staff, { repeat: { weekdays: [6], until: '2027-07-24' } });
+    const [first, second] = await getBoard(staff);
+    await staff.delete(`/activities/${second.id}`);
+    await putActivity(staff, first, { repeat: { weekdays: [6], until: '2027-07-31' } });
+    assert.deepEqual(await getBoardDates(staff), ['2027-07-10', '2027-07-24', '2027-07-31']);
+  });
+
   test('a retry with the same clientId keeps the second repeat', async () => {
     const { staff } = await createBoardFixture(server);
     const clientId = randomUUID();
@@ -128,6 +137,22 @@ describe('changing a series', () => {
     await putActivity(staff, third, { startAt: '2027-07-12T18:00' });
     await putActivity(staff, first, { capacity: 8, scope: 'following' });
     assert.equal((await getBoard(staff))[2].startAt, '2027-07-12T18:00:00+01:00');
+  });
+
+  test('a later date keeps its own start time when the end changes', async () => {
+    const { staff, first, third } = await createSeriesFixture();
+    await putActivity(staff, third, { startAt: '2027-07-12T18:00' });
+    await putActivity(staff, first, { endAt: '2027-07-10T22:30', scope: 'following' });
+    const { startAt, endAt } = (await getBoard(staff))[2];
+    assert.deepEqual([startAt, endAt], ['2027-07-12T18:00:00+01:00', '2027-07-12T18:30:00+01:00']);
+  });
+
+  test('a later date keeps its own times when the date changes', async () => {
+    const { staff, second, third } = await createSeriesFixture();
+    await putActivity(staff, third, { startAt: '2027-07-12T18:00', endAt: '2027-07-12T18:45' });
+    await putActivity(staff, second, { startAt: '2027-07-13T22:00', scope: 'following' });
+    const { startAt, endAt } = (await getBoard(staff))[2];
+    assert.deepEqual([startAt, endAt], ['2027-07-14T18:00:00+01:00', '2027-07-14T18:45:00+01:00']);
   });
 
   test('a new wall time holds for later dates across a clock change', async () => {
