@@ -32,13 +32,18 @@ const CRONTAB = `
 47 * * * * delete_abandoned_photos ?max=1
 `;
 
+/** The queue stores a failed job's error message, and an SMTP reply can quote the recipient's address. */
+function removeErrorMessage({ name, code, responseCode }) {
+  return new Error([name, code, responseCode].filter(Boolean).join(' '));
+}
+
 /** The last attempt does not throw: the queue would keep the job, and any email address in it, indefinitely. */
 async function runJob(context, job) {
   try {
     await TASKS[job.task_identifier](context, job.payload);
   } catch (error) {
     context.log.error({ err: error, task: job.task_identifier, attempt: job.attempts }, 'job failed');
-    if (job.attempts < job.max_attempts) throw error;
+    if (job.attempts < job.max_attempts) throw removeErrorMessage(error);
   }
 }
 

@@ -52,3 +52,9 @@ test('a message that fails its last attempt leaves no address in the queue', asy
   await waitForEmptyQueue(server);
   assert.deepEqual(await findTablesContaining(server.pool, email), ['public.users']);
 });
+
+test('a failed job stores the error’s codes, and not the mail server’s reply', async () => {
+  server.mailbox.isAvailable = false;
+  await transferOwnership(await createHostel(server));
+  assert.match((await waitForFailedJob(server)).last_error, /^Error E[A-Z]+ 421$/);
+});
