@@ -37,9 +37,17 @@ export function getStaffRateLimits(context) {
  * Points are consumed first and refunded afterwards, so that parallel guesses cannot exceed a limit.
  */
 export async function limitFailedAttempts(counters, attempt) {
-  const refundPoints = () => Promise.all(counters.map(({ limit, key }) => limit.refund(key)));
-  for (const { limit, key } of counters) await limit.consume(key);
-  const result = await attempt().catch(async (error) => {
+  const consumedCounters = [];
+  const refundPoints = () => Promise.all(consumedCounters.map(({ limit, key }) => limit.refund(key)));
+  async function consumeAndAttempt() {
+    for (const counter of counters) {
+      await counter.limit.consume(counter.key);
+      consumedCounters.push(counter);
+    }
+    return attempt();
+  }
+
+  const result = await consumeAndAttempt().catch(async (error) => {
     const isAuthenticationError =
       error instanceof HttpError && AUTHENTICATION_ERROR_CODES.includes(error.code);
     if (!isAuthenticationError) await refundPoints();

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
+import { getStaffRateLimits } from '../../../server/staff/rateLimits.js';
 import { createAccount, createHostel, STAFF_PASSWORD } from '../../support/factories.js';
 import { signInStaff, signUpStaff } from '../../support/staffRequests.js';
 import { useTestServer } from '../../support/useTestServer.js';
@@ -37,6 +38,15 @@ test('a locked sign-in refuses the correct password with a retry time', async ()
 
   assert.equal(response.status, 429);
   assert.ok(Number(response.headers.get('retry-after')) > 0);
+});
+
+test('attempts that the IP address limit refuses do not count against the account', async () => {
+  const { row } = await createAccount(server);
+  await getStaffRateLimits(server.context).signInByIp.consume('127.0.0.1', 100);
+  assert.deepEqual(await countStatuses(10, () => signInStaff(server, row.email)), { 429: 10 });
+  await server.pool.query("DELETE FROM rate_limits WHERE key LIKE 'signInByIp:%'");
+
+  assert.equal((await signInStaff(server, row.email)).status, 200);
 });
 
 test('guessing one account does not lock another on the same IP address', async () => {
