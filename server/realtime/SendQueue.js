@@ -15,6 +15,7 @@ export class SendQueue {
   #context;
   #processId;
   #drafts = [];
+  #batchInFlight = [];
   #draining = null;
 
   constructor(context, processId) {
@@ -27,6 +28,10 @@ export class SendQueue {
     this.#draining ??= this.#drainQueue();
   }
 
+  hasDraftsFor(room) {
+    return [...this.#batchInFlight, ...this.#drafts].some(({ connection }) => connection.room === room);
+  }
+
   waitUntilEmpty() {
     return this.#draining;
   }
@@ -36,9 +41,10 @@ export class SendQueue {
       // Lets the frames that are already in socket buffers join this batch.
       await yieldToEventLoop();
       const now = this.#context.clock.now();
-      const batch = this.#takeBatch().filter((draft) => this.#admitDraft(draft, now));
-      if (batch.length > 0) await this.#sendBatch(batch, now);
+      this.#batchInFlight = this.#takeBatch().filter((draft) => this.#admitDraft(draft, now));
+      if (this.#batchInFlight.length > 0) await this.#sendBatch(this.#batchInFlight, now);
     }
+    this.#batchInFlight = [];
     this.#draining = null;
   }
 

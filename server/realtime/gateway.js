@@ -45,7 +45,8 @@ export async function registerGateway(server, context) {
   function sweepRooms() {
     const now = context.clock.now();
     for (const room of rooms.values()) {
-      if (room.connections.size === 0) rooms.delete(room.hostelId);
+      // A draft is published to its own Room, so that Room must serve whoever connects before the commit.
+      if (room.connections.size === 0 && !sendQueue.hasDraftsFor(room)) rooms.delete(room.hostelId);
       else if (room.isBehind || room.isExpiryCheckDue(now)) room.catchUp();
     }
   }

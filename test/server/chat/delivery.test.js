@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { runTransaction } from '../../../server/database/queries.js';
 import { connectChat, openSocket } from '../../support/chatClient.js';
 import { createChatRoom, sendNumberedMessages } from '../../support/chatRoom.js';
-import { createActivity } from '../../support/factories.js';
+import { createActivity, createGuest, createHostel } from '../../support/factories.js';
 import { useTestServer } from '../../support/useTestServer.js';
 
 const server = await useTestServer();
@@ -32,6 +34,23 @@ test('a message does not reach another hostel', async () => {
   await second.ana.chat.sendMessage('Second hostel');
 
   assert.deepEqual(second.ana.chat.getBodies(), ['Second hostel']);
+});
+
+test('a message whose sender leaves during a slow commit reaches a guest who connects meanwhile', async () => {
+  const hostel = await createHostel(server);
+  const reader = await createGuest(server, hostel);
+  const senderChat = await connectChat(server, hostel.owner);
+
+  const readerChat = await runTransaction(server.pool, async (transaction) => {
+    await transaction.query('SELECT FROM chat_rooms WHERE hostel_id = $1 FOR UPDATE', [hostel.id]);
+    senderChat.sendFrame({ type: 'send', body: 'Goodbye' });
+    senderChat.socket.close();
+    // Longer than the interval at which the gateway drops empty rooms.
+    await sleep(1200);
+    return connectChat(server, reader);
+  });
+
+  assert.equal((await readerChat.waitForFrame('message:new')).message.body, 'Goodbye');
 });
 
 test('a send that directly follows the auth frame is accepted', async () => {
