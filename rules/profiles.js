@@ -31,4 +31,5 @@ export const staffProfileSchema = createSchema({
 
 export const deleteDataSchema = createSchema({
   eraseMessages: createBooleanField({ label: 'Erase my messages too' }),
+  thisStayOnly: createBooleanField({ label: 'This stay only' }),
 });

@@ -4,6 +4,8 @@ import { createPasswordAttemptField } from './guestPassword.js';
 import { addDays } from './time.js';
 
 export const DEFAULT_STAY_DAYS = 14;
+/** Days from the end of a stay until its email, photo and profile are erased. */
+export const RETENTION_DAYS = 90;
 export const MAX_GUEST_NIGHTS = 30;
 const ACCESS_DAYS_AFTER_DEPARTURE = 2;
 

@@ -4,19 +4,17 @@ import AuthScreen from '../components/AuthScreen';
 import Button from '../components/Button';
 import { getNextKeyProps } from '../components/form/returnKeyProps';
 import TextField from '../components/form/TextField';
-import Notice from '../components/Notice';
+import GuestSessionNotice from '../components/staff/GuestSessionNotice';
 import InviteCodeField from '../components/staff/InviteCodeField';
 import NewPasswordField from '../components/staff/NewPasswordField';
 import SignInForm from '../components/staff/SignInForm';
 import { useAppForm } from '../hooks/useAppForm';
 import { useFragmentParameter } from '../hooks/useFragmentParameter';
 import { useLeaveGuard } from '../hooks/useLeaveGuard';
-import { useSession } from '../hooks/useSession';
 import { useSessionMutation } from '../hooks/useSessionMutation';
 import { accountApi } from '../services/api/accountApi';
 
 export default function StaffSignUpScreen({ navigation }) {
-  const { hasOpenSession } = useSession();
   const linkedInviteCode = useFragmentParameter('invite');
   const form = useAppForm({
     schema: staffSignUpSchema,
@@ -44,7 +42,7 @@ export default function StaffSignUpScreen({ navigation }) {
       subtitle={linkedInviteCode ? 'You’ve been invited to join the team.' : 'For hostel owners and staff.'}
       footer={<Button label="Create account" busy={form.isSaving} onPress={form.submit} />}
     >
-      {hasOpenSession && <Notice message="Your staff account replaces your guest profile on this device." />}
+      <GuestSessionNotice />
       <TextField
         form={form}
         name="name"

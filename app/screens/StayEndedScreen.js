@@ -1,3 +1,4 @@
+import { RETENTION_DAYS } from '@bunkside/rules/stays.js';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
@@ -35,7 +36,7 @@ export default function StayEndedScreen({ navigation }) {
       title: 'Sign out?',
       message:
         'You won’t be able to delete your data from here afterwards. ' +
-        'Your email, photo and profile are erased after 90 days either way.',
+        `Your email, photo and profile are erased after ${RETENTION_DAYS} days either way.`,
       confirmLabel: 'Yes, sign out',
     });
     if (!isConfirmed) return;

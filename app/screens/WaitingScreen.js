@@ -21,7 +21,7 @@ export default function WaitingScreen() {
       cancelLabel: 'Keep waiting',
       destructive: true,
     });
-    if (isConfirmed) await deleteMyData({});
+    if (isConfirmed) await deleteMyData({ thisStayOnly: true });
   });
 
   return (

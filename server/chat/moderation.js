@@ -21,7 +21,16 @@ async function removePersonReferences(transaction, personId) {
       [personId],
     );
   }
-  await transaction.query('UPDATE messages SET reactions = reactions - $1 WHERE reactions ? $1', [personId]);
+}
+
+/** Returns the ids of the hostels in which `personId` had reacted. */
+async function removeReactions(transaction, personId) {
+  const rows = await queryRows(
+    transaction,
+    'UPDATE messages SET reactions = reactions - $1 WHERE reactions ? $1 RETURNING hostel_id',
+    [personId],
+  );
+  return rows.map((row) => row.hostel_id);
 }
 
 /**
@@ -30,6 +39,7 @@ async function removePersonReferences(transaction, personId) {
  */
 export async function anonymizeAuthor(transaction, { authorId, eraseMessages = false }) {
   await removePersonReferences(transaction, authorId);
+  const reactedHostelIds = await removeReactions(transaction, authorId);
   const rooms = await queryRows(
     transaction,
     `WITH anonymized AS (
@@ -37,16 +47,13 @@ export async function anonymizeAuthor(transaction, { authorId, eraseMessages = f
           SET author_id = NULL, client_id = NULL, hidden_from_ids = nullif($3::uuid[], '{}'),
               deleted = deleted OR $2, body = CASE WHEN $2 THEN '' ELSE body END
         WHERE author_id = $1 RETURNING hostel_id, author_role)
-     SELECT DISTINCT hostel_id, author_role FROM anonymized ORDER BY hostel_id`,
+     SELECT DISTINCT hostel_id, author_role FROM anonymized`,
     [authorId, eraseMessages, await listBlockedIds(transaction, authorId)],
   );
-  for (const room of rooms) {
-    await appendEvent(
-      transaction,
-      room.hostel_id,
-      eraseMessages ? 'erased' : `former_${room.author_role}`,
-      authorId,
-    );
+  const rolesByHostelId = new Map(rooms.map((room) => [room.hostel_id, room.author_role]));
+  for (const hostelId of new Set([...rolesByHostelId.keys(), ...reactedHostelIds].sort())) {
+    const eventType = eraseMessages ? 'erased' : `former_${rolesByHostelId.get(hostelId) ?? 'guest'}`;
+    await appendEvent(transaction, hostelId, eventType, authorId);
   }
 }
 

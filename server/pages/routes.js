@@ -1,8 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
-import { DEFAULT_STAY_DAYS } from '@bunkside/rules/stays.js';
+import { DEFAULT_STAY_DAYS, RETENTION_DAYS } from '@bunkside/rules/stays.js';
 import { Eta } from 'eta';
-import { RETENTION_DAYS } from '../profiles/erasure.js';
 import { allowAccess } from '../sessions/accessRules.js';
 
 /** `name` is both the path and the template's file name. */

@@ -1,25 +1,30 @@
 import { FORMER_GUEST_NAME } from '@bunkside/rules/displayName.js';
+import { RETENTION_DAYS } from '@bunkside/rules/stays.js';
 import { DAY_MS } from '@bunkside/rules/time.js';
 import { endStay } from '../access/endStay.js';
+import { appendEvent } from '../chat/eventLog.js';
 import { anonymizeAuthor } from '../chat/moderation.js';
 import { queryRows, runTransaction } from '../database/queries.js';
 import { deleteUnusedPhotos } from '../photos/cleanup.js';
 import { eraseReportNotes } from '../safety/reportQueue.js';
 import { anonymizeGuestSignups, eraseGuestSignupEmails } from '../signups/guestLifecycle.js';
 
-export const RETENTION_DAYS = 90;
 const ERASURE_BATCH_SIZE = 200;
 
 // Joining again replaces the token of the earlier stay, so this is the guest's only way to delete that stay.
-// The name or the email must match too, because the device may be a shared computer.
+// The name or the email must match too, because the device may be a shared computer. After
+// RETENTION_DAYS, only the stay's sign-ups and refunds still have its name.
 const LOCK_OWN_MEMBERSHIPS = `
   SELECT stays.id
     FROM memberships own JOIN memberships stays USING (hostel_id, device_hash)
    WHERE own.id = $1
      AND (stays.id = own.id
-          OR stays.status = 'ended'
-             AND (lower(stays.display_name) = lower(own.display_name) OR stays.email = own.email)
-             AND own.erased_at IS NULL)
+          OR NOT $2 AND stays.status = 'ended' AND own.erased_at IS NULL
+             AND (stays.email = own.email
+                  OR lower(own.display_name) IN (
+                       SELECT lower(stays.display_name)
+                       UNION ALL SELECT lower(name) FROM signups WHERE membership_id = stays.id
+                       UNION ALL SELECT lower(name) FROM refunds WHERE membership_id = stays.id)))
      FOR NO KEY UPDATE OF stays`;
 
 const ERASE_PROFILES = `
@@ -29,10 +34,11 @@ const ERASE_PROFILES = `
    WHERE id = ANY($1)`;
 
 /** "Delete my data". Bars, mutes, open reports and other guests' blocks remain, keyed by the device hash. */
-export async function deleteGuestData(context, session, { eraseMessages = false }) {
+export async function deleteGuestData(context, session, { eraseMessages = false, thisStayOnly = false }) {
   const now = context.clock.now();
   const membershipIds = await runTransaction(context.pool, async (transaction) => {
-    const ids = (await queryRows(transaction, LOCK_OWN_MEMBERSHIPS, [session.id])).map(({ id }) => id);
+    const stays = await queryRows(transaction, LOCK_OWN_MEMBERSHIPS, [session.id, thisStayOnly]);
+    const ids = stays.map(({ id }) => id);
     await eraseReportNotes(transaction, ids);
     for (const membershipId of ids) {
       await endStay(transaction, { membershipId, reason: 'deleted', now });
@@ -48,9 +54,9 @@ export async function deleteGuestData(context, session, { eraseMessages = false 
 async function eraseStayBatch(transaction, now) {
   const stays = await queryRows(
     transaction,
-    `SELECT id, photo_url FROM memberships
+    `SELECT id, hostel_id, photo_url FROM memberships
       WHERE status = 'ended' AND erased_at IS NULL AND ended_at <= $1
-      LIMIT $2 FOR NO KEY UPDATE SKIP LOCKED`,
+      ORDER BY hostel_id LIMIT $2 FOR NO KEY UPDATE SKIP LOCKED`,
     [new Date(now - RETENTION_DAYS * DAY_MS), ERASURE_BATCH_SIZE],
   );
   const membershipIds = stays.map(({ id }) => id);
@@ -59,6 +65,8 @@ async function eraseStayBatch(transaction, now) {
   await transaction.query('DELETE FROM blocks WHERE blocker_id = ANY($1)', [membershipIds]);
   await transaction.query('DELETE FROM link_opens WHERE membership_id = ANY($1)', [membershipIds]);
   await transaction.query(ERASE_PROFILES, [membershipIds, FORMER_GUEST_NAME, now]);
+  // In order of hostel_id, the order in which chat commits lock their rooms.
+  for (const stay of stays) await appendEvent(transaction, stay.hostel_id, 'author', stay.id);
   return stays;
 }
 

@@ -12,6 +12,7 @@ import { getNextKeyProps, getSubmitKeyProps } from '../form/returnKeyProps';
 import TextField from '../form/TextField';
 import ResetRequestSheet from '../Modal/ResetRequestSheet';
 import CurrentPasswordField from './CurrentPasswordField';
+import GuestSessionNotice from './GuestSessionNotice';
 import InviteCodeField from './InviteCodeField';
 
 /** With an `inviteCode`, signing in also joins the staff of the invite's hostel. */
@@ -30,6 +31,7 @@ export default function SignInForm({ inviteCode = '', onCreateAccount }) {
       subtitle={inviteCode ? 'Sign in to accept your invite.' : 'Welcome back to the desk.'}
       compact={Boolean(inviteCode)}
     >
+      <GuestSessionNotice />
       <TextField form={form} name="email" label="Email" type="email" {...getNextKeyProps(form, 'password')} />
       <CurrentPasswordField form={form} {...getSubmitKeyProps(form)} />
       <Button

@@ -157,6 +157,23 @@ describe('Delete my data', () => {
     await assertStored(guest.identity.email);
   });
 
+  test('thisStayOnly keeps the same guest’s earlier stay', async () => {
+    await guest.post('/me/leave');
+    const returningGuest = await joinWithProfile(guest.identity);
+    await expectSuccess(returningGuest.delete('/me', { thisStayOnly: true }));
+    await assertStored(guest.destination);
+    await assertNotStored([returningGuest.destination]);
+  });
+
+  test('other devices are told about a guest who had only reacted', async () => {
+    const message = await postMessage(server, observer, 'Hello');
+    await expectSuccess(guest.put(`/messages/${message.id}/reaction`, { emoji: '👍' }));
+    const chat = await connectChat(server, observer);
+    await guest.delete('/me');
+    const { id, author } = await chat.waitForFrame('author:update');
+    assert.deepEqual([id, author.authorId], [guest.id, null]);
+  });
+
   test('messages and quotes read "Former guest"', async () => {
     await useEveryFeature();
     await guest.delete('/me');
@@ -209,6 +226,21 @@ describe('eraseOldStays', () => {
     server.clock.advance(120 * DAY_MS);
     await eraseOldStays(server.context);
     assert.equal((await guest.get('/me')).body.email, guest.identity.email);
+  });
+
+  test('it tells other devices that the author is now "Former guest"', async () => {
+    await postMessage(server, guest, 'Hello');
+    const chat = await connectChat(server, hostel.owner);
+    await leaveAndRunErasure(90);
+    assert.equal((await chat.waitForFrame('author:update')).author.authorName, 'Former guest');
+  });
+
+  test('Delete my data in a later stay removes the name from the erased stay’s payment records', async () => {
+    await useEveryFeature();
+    await leaveAndRunErasure(90);
+    const returningGuest = await joinWithProfile({ ...guest.identity, departureDate: null });
+    await expectSuccess(returningGuest.delete('/me'));
+    await assertNotStored([guest.identity.displayName]);
   });
 
   test('Delete my data still removes the name from payment records afterwards', async () => {
