@@ -24,8 +24,13 @@ module.exports = {
     // The offline cache holds chat messages and sign-up lists, which must not reach a cloud backup.
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/icon-foreground.png', backgroundColor: '#FFFFFF' },
-    // Expo's Android template requests these, and the app uses neither.
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.VIBRATE'],
+    // Expo's Android template and expo-calendar's plugin request these, and the app uses none of them.
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.VIBRATE',
+      'android.permission.READ_CALENDAR',
+      'android.permission.WRITE_CALENDAR',
+    ],
   },
   web: { output: 'single', favicon: './assets/logo.png', themeColor: '#22812C' },
   plugins: [
@@ -49,6 +54,16 @@ module.exports = {
         photosPermission:
           'Bunkside uses the photos that you choose for your profile, an activity or your hostel.',
         microphonePermission: false,
+      },
+    ],
+    [
+      'expo-calendar',
+      {
+        // Only iOS 16 asks. writeOnlyAccess leaves out the full-access key of later versions.
+        calendarPermission: 'Bunkside adds an activity to your calendar when you ask it to.',
+        writeOnlyAccess: true,
+        writeOnlyCalendarPermission: false,
+        remindersPermission: false,
       },
     ],
     [

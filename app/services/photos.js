@@ -1,8 +1,7 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
-import * as Linking from 'expo-linking';
-import { confirmAction } from './confirm';
 import { sendRequest } from './httpClient';
+import { offerSettings } from './permissions';
 import { createPhotoPart } from './photoPart';
 
 const UPLOAD_EDGE_PIXELS = 2000;
@@ -12,31 +11,25 @@ const UNUSABLE_PHOTO_ERROR = {
   message: 'That file can’t be opened as a photo here. Choose a JPEG, PNG or WebP.',
 };
 
-async function offerSettings(subject) {
-  const isConfirmed = await confirmAction({
-    title: `Allow ${subject} access`,
-    message: `Bunkside doesn’t have ${subject} access. You can turn it on in Settings.`,
-    confirmLabel: 'Open Settings',
-    cancelLabel: 'Not now',
-  });
-  if (isConfirmed) await Linking.openSettings();
-  return [];
-}
-
 async function launchPicker(launch, options, subject) {
   try {
     const { assets } = await launch({ mediaTypes: ['images'], ...options });
     return assets ?? [];
   } catch (error) {
-    if (/PERMISSION/.test(error.code)) return offerSettings(subject);
-    throw subject === 'camera' ? { message: 'The camera isn’t available.' } : UNUSABLE_PHOTO_ERROR;
+    if (!/PERMISSION/.test(error.code)) {
+      throw subject === 'camera' ? { message: 'The camera isn’t available.' } : UNUSABLE_PHOTO_ERROR;
+    }
+    await offerSettings(subject);
+    return [];
   }
 }
 
 /** Returns a list with the new photo's asset, or an empty list when cancelled or denied. */
 export async function takePhoto() {
   const { granted } = await ImagePicker.requestCameraPermissionsAsync();
-  return granted ? launchPicker(ImagePicker.launchCameraAsync, {}, 'camera') : offerSettings('camera');
+  if (granted) return launchPicker(ImagePicker.launchCameraAsync, {}, 'camera');
+  await offerSettings('camera');
+  return [];
 }
 
 /** The system picker needs no permission. Browsers ignore `selectionLimit`, so the result can be longer. */

@@ -1,3 +1,4 @@
+import { buildEventNotes } from '@bunkside/rules/calendarEvent.js';
 import { buildDirectionsUrl } from '@bunkside/rules/directions.js';
 import createCalendar from 'ical-generator';
 import { queryRow } from '../database/queries.js';
@@ -22,11 +23,7 @@ export function buildMeetingPointUrl(activity) {
 /** Returns iCalendar text for a row of findActivityWithHostel. */
 export function buildCalendarFile(activity, now) {
   const calendar = createCalendar({ prodId: '//Bunkside//Activities//EN', method: 'PUBLISH' });
-  const paragraphs = [
-    activity.description,
-    `With ${activity.hostel_name}`,
-    `Directions: ${buildMeetingPointUrl(activity)}`,
-  ];
+  const meetingPoint = { lat: activity.meeting_lat, lng: activity.meeting_lng };
   calendar.createEvent({
     // Calendars replace an event with the same UID when SEQUENCE is higher, so a later file wins.
     id: activity.id,
@@ -35,7 +32,7 @@ export function buildCalendarFile(activity, now) {
     start: activity.start_at,
     end: activity.end_at,
     summary: activity.title,
-    description: paragraphs.filter(Boolean).join('\n\n'),
+    description: buildEventNotes({ description: activity.description, meetingPoint }, activity.hostel_name),
     location: {
       title: activity.meeting_label,
       geo: { lat: activity.meeting_lat, lon: activity.meeting_lng },

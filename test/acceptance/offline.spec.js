@@ -21,7 +21,7 @@ async function waitForServiceWorker(page) {
 
 /**
  * Simulates a return to the tab, and waits until a new worker controls the page. A request that arrives while
- * Chromium stops the old worker restarts it, and activation then waits for its idle timeout, which this skips.
+ * Chromium stops the old worker restarts it, which delays activation by up to 5 minutes, so it is stopped again.
  */
 async function updateServiceWorker(page) {
   const oldWorker = await page.evaluateHandle(() => navigator.serviceWorker.controller);

@@ -1,12 +1,18 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createEventInCalendarAsync, requestCalendarPermissionsAsync } from 'expo-calendar/legacy';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 import Toast from 'react-native-simple-toast';
 import { ACTIVITY as BASE_ACTIVITY } from '../support/app/activityFixture';
 import { fakeChatServer } from '../support/app/fakeChatSocket';
 import { GUEST, STAFF } from '../support/app/meFixtures';
 import { fillField, pressButton, renderApp } from '../support/app/renderApp';
 
+jest.mock('expo-calendar/legacy', () => ({
+  createEventInCalendarAsync: jest.fn(async () => ({ action: 'saved' })),
+  requestCalendarPermissionsAsync: jest.fn(async () => ({ granted: false })),
+}));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const ACTIVITY = { ...BASE_ACTIVITY, capacity: 2, signupCount: 1 };
@@ -201,12 +207,26 @@ describe('a guest on the activity detail', () => {
     expect(Toast.show).toHaveBeenCalledWith('Activity full', Toast.LONG);
   });
 
-  test('shares the calendar file', async () => {
-    await renderDetail(
-      { ...ACTIVITY, signedUp: true },
-      { [`GET /activities/${ACTIVITY.id}/calendar`]: 'BEGIN:VCALENDAR' },
-    );
+  async function pressAddToCalendar(systemVersion) {
+    await renderDetail({ ...ACTIVITY, signedUp: true });
+    const versionSpy = jest.spyOn(Platform, 'Version', 'get').mockReturnValue(systemVersion);
     await pressButton('Add to calendar');
-    expect(await readSharedFile()).toBe('BEGIN:VCALENDAR');
+    versionSpy.mockRestore();
+  }
+
+  test('Add to calendar opens the system’s event form without asking for a permission', async () => {
+    await pressAddToCalendar('17.0');
+    expect(createEventInCalendarAsync.mock.lastCall[0]).toMatchObject({
+      title: 'Pub crawl',
+      startDate: new Date('2027-07-10T21:00:00Z'),
+      endDate: new Date('2027-07-10T23:00:00Z'),
+      location: 'Reception',
+    });
+    expect(requestCalendarPermissionsAsync).not.toHaveBeenCalled();
+  });
+
+  test('only iOS 16 offers Settings when the calendar permission is denied', async () => {
+    await pressAddToCalendar('16.4');
+    expect(screen.queryAllByText('Allow calendar access')).toHaveLength(Platform.OS === 'ios' ? 1 : 0);
   });
 });

@@ -14,10 +14,11 @@ const config = JSON.parse(
 const { infoPlist } = config.ios;
 const { manifest } = config._internal.modResults.android.manifest;
 
-test('iOS asks only for the camera, photos and location while in use', () => {
+test('iOS asks only for the calendar, the camera, photos and location while in use', () => {
   const usageKeys = Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription'));
 
   assert.deepEqual(usageKeys.sort(), [
+    'NSCalendarsUsageDescription',
     'NSCameraUsageDescription',
     'NSLocationWhenInUseUsageDescription',
     'NSPhotoLibraryUsageDescription',
