@@ -11,7 +11,7 @@ import SessionEffects from './components/SessionEffects';
 import { FONT_ASSETS } from './constants/typography';
 import { ThemeProvider } from './hooks/useTheme';
 import AppStack from './navigations/AppStack';
-import { retryFailedFonts } from './services/browserPage';
+import { retryFailedFonts } from './services/browser/fontRetry';
 import { KeyboardProvider } from './services/keyboard';
 import { createStore } from './store/createStore';
 

@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { confirmBeforeUnload } from '../services/browserPage';
+import { confirmBeforeUnload } from '../services/browser/history';
 import { confirmDiscard } from '../services/confirm';
 
 /** Asks before a back action or a reload removes a screen that has unsaved changes. */

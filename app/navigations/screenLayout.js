@@ -3,7 +3,7 @@ import { Suspense, useCallback, useRef } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import DownloadFallback from '../components/DownloadFallback';
 import Screen from '../components/Screen';
-import { captureKeyboardFocus } from '../services/browserPage';
+import { captureKeyboardFocus } from '../services/browser/keyboardFocus';
 
 export function renderStackLayout({ children, options }) {
   return <StackScene title={options.title}>{children}</StackScene>;

@@ -1,5 +1,5 @@
 import { jwtDecode } from 'jwt-decode';
-import { subscribeToOtherTabs } from '../services/browserPage';
+import { subscribeToOtherTabs } from '../services/browser/otherTabs';
 import { secureStorage } from '../services/secureStorage';
 
 const SESSION_KEY = 'bunkside.session';

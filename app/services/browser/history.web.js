@@ -1,5 +1,3 @@
-const FONT_RETRY_DELAY_MS = 3000;
-
 // Without the Navigation API (Safari before 26.2), Back and Forward cannot be intercepted.
 const { navigation } = window;
 let historyHandlers = [];
@@ -42,38 +40,4 @@ export function confirmBeforeUnload() {
   const preventUnload = (event) => event.preventDefault();
   window.addEventListener('beforeunload', preventUnload);
   return () => window.removeEventListener('beforeunload', preventUnload);
-}
-
-/** Calls `listener` with the new text, or null, whenever another tab changes the stored item `storageKey`. */
-export function subscribeToOtherTabs(storageKey, listener) {
-  window.addEventListener('storage', ({ key, newValue }) => {
-    if (key === storageKey) listener(newValue);
-  });
-}
-
-/** Returns a function that refocuses the button that has the keyboard focus now. */
-export function captureKeyboardFocus() {
-  const button = document.querySelector('button:focus-visible');
-  return () => button?.focus();
-}
-
-async function downloadFont(family) {
-  const fontRule = [...document.styleSheets]
-    .flatMap((styleSheet) => [...styleSheet.cssRules])
-    .find(
-      (rule) =>
-        rule instanceof CSSFontFaceRule && rule.style.getPropertyValue('font-family').includes(family),
-    );
-  try {
-    document.fonts.add(await new FontFace(family, fontRule.style.getPropertyValue('src')).load());
-  } catch {
-    setTimeout(() => downloadFont(family), FONT_RETRY_DELAY_MS);
-  }
-}
-
-/** A browser requests a font only once, so one failure would otherwise hide every icon until a reload. */
-export function retryFailedFonts() {
-  document.fonts.addEventListener('loadingerror', ({ fontfaces }) => {
-    fontfaces.forEach(({ family }) => downloadFont(family));
-  });
 }

@@ -1,0 +1,3 @@
+// Phones load their fonts from the app bundle.
+
+export function retryFailedFonts() {}

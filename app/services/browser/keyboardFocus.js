@@ -1,0 +1,3 @@
+// Phones have no document whose focus needs restoring.
+
+export function captureKeyboardFocus() {}

@@ -1,0 +1,3 @@
+// Phones run one instance of the app.
+
+export function subscribeToOtherTabs() {}
