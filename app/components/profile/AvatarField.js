@@ -47,7 +47,7 @@ export default function AvatarField({ form, personId, personName, hint }) {
           {isUploading ? <ActivityIndicator color={colors.primary} /> : <Icon name="camera-outline" />}
         </View>
       </Touchable>
-      {Boolean(photo?.error) && (
+      {Boolean(photo?.canRetry) && (
         <Button
           label="Retry photo"
           icon="refresh"
