@@ -1,15 +1,18 @@
 import { runTransaction } from '../database/queries.js';
 import { insertRow } from '../database/rows.js';
 import { generateSecretKey, hashPassword } from '../sessions/secrets.js';
+import { addStaffMember } from '../staff/accounts.js';
 import { convertToColumns } from './columns.js';
 import { assertTimezoneSupported, convertConflictError } from './constraints.js';
 
 async function insertHostel(transaction, columns, ownerId) {
   const { id } = await insertRow(transaction, 'hostels', columns);
-  await transaction.query(
-    "INSERT INTO staff_members (user_id, hostel_id, role, added_at) VALUES ($1, $2, 'owner', $3)",
-    [ownerId, id, columns.created_at],
-  );
+  await addStaffMember(transaction, {
+    userId: ownerId,
+    hostelId: id,
+    role: 'owner',
+    now: columns.created_at,
+  });
   return id;
 }
 

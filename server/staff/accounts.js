@@ -1,4 +1,5 @@
 import { queryRow } from '../database/queries.js';
+import { HttpError } from '../http/errors.js';
 
 const SELECT_ACCOUNT = `
   SELECT id, email, password_hash, session_version, role, hostel_id
@@ -31,4 +32,14 @@ export function createTokenResponse({ tokens }, account) {
     sessionVersion: account.session_version,
   });
   return { token };
+}
+
+/** Throws 409 when `userId` already belongs to a hostel. */
+export async function addStaffMember(transaction, { userId, hostelId, role, now }) {
+  const { rowCount } = await transaction.query(
+    `INSERT INTO staff_members (user_id, hostel_id, role, added_at) VALUES ($1, $2, $3, $4)
+     ON CONFLICT (user_id) DO NOTHING`,
+    [userId, hostelId, role, now],
+  );
+  if (rowCount === 0) throw new HttpError(409, 'already_staff', 'Your account already belongs to a hostel.');
 }

@@ -1,6 +1,6 @@
 import { queryRow, runTransaction } from '../database/queries.js';
-import { createFieldError, HttpError } from '../http/errors.js';
-import { findAccountById } from './accounts.js';
+import { createFieldError } from '../http/errors.js';
+import { addStaffMember, findAccountById } from './accounts.js';
 import { getStaffRateLimits, limitFailedAttempts } from './rateLimits.js';
 
 const INVALID_INVITE_MESSAGE =
@@ -19,13 +19,7 @@ export async function redeemInvite(transaction, { userId, inviteCode, now }) {
     [inviteCode, userId, now],
   );
   if (!invite) throw createFieldError(400, 'invalid_invite', 'inviteCode', INVALID_INVITE_MESSAGE);
-
-  const { rowCount } = await transaction.query(
-    `INSERT INTO staff_members (user_id, hostel_id, role, added_at) VALUES ($1, $2, 'staff', $3)
-     ON CONFLICT (user_id) DO NOTHING`,
-    [userId, invite.hostel_id, now],
-  );
-  if (rowCount === 0) throw new HttpError(409, 'already_staff', 'Your account already belongs to a hostel.');
+  await addStaffMember(transaction, { userId, hostelId: invite.hostel_id, role: 'staff', now });
 }
 
 /** Redeems `inviteCode` for an existing account, and returns the updated account. */
