@@ -1,5 +1,5 @@
 import { createBooleanField, createField, createSchema } from './fields.js';
-import { countCodePoints } from './text.js';
+import { countCodePoints, hasUnprintableCharacter } from './text.js';
 import { DAY_MS } from './time.js';
 
 export const MIN_GUEST_PASSWORD_LENGTH = 6;
@@ -41,7 +41,7 @@ export function createGuestPasswordField() {
       name: 'characters',
       skipAbsent: true,
       message: 'The guest password has a character that guests can’t type',
-      test: (password) => !/[\p{Cc}\p{Cs}]/u.test(password),
+      test: (password) => !hasUnprintableCharacter(password),
     });
 }
 

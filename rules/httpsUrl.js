@@ -1,10 +1,10 @@
 // URLs are edited as text. Serializing through URL would percent-encode the braces of placeholders.
 import { createField } from './fields.js';
+import { hasUnprintableCharacter } from './text.js';
 
 const MAX_URL_LENGTH = 2000;
 const MALFORMED_MESSAGE = 'Enter a link like https://example.com';
 
-const UNSTORABLE_CHARACTER_PATTERN = /[\p{Cc}\p{Cs}]/u;
 const CREDENTIALS_PATTERN = /^(https:)?\/*[^/?#]*@/i;
 // Excludes dots, so that "example.com:8443" is read as a host and a port.
 const SCHEME_PATTERN = /^[a-z][a-z\d+-]{0,30}:/i;
@@ -33,7 +33,7 @@ function normalizeHost(host) {
 /** Parses a typed or pasted link. Returns `{ url }`, or `{ error }` with a message for the user. */
 export function parseHttpsUrl(input) {
   const text = removeStrayWhitespace(input);
-  if (UNSTORABLE_CHARACTER_PATTERN.test(text)) return { error: MALFORMED_MESSAGE };
+  if (hasUnprintableCharacter(text)) return { error: MALFORMED_MESSAGE };
   if (CREDENTIALS_PATTERN.test(text)) return { error: 'Links with a username or password aren’t allowed' };
 
   const scheme = SCHEME_PATTERN.exec(text)?.[0].toLowerCase() ?? 'https:';

@@ -6,7 +6,7 @@ import { createEnumField, createField } from './fields.js';
 const MAX_INTEGER_DIGITS = 10;
 const CURRENCY_SYMBOLS = { EUR: '€', GBP: '£', USD: '$', JPY: '¥' };
 
-export const CURRENCIES = currencyCodes.data.map(({ code, currency }) => ({ code, name: currency }));
+export const CURRENCY_CODES = currencyCodes.codes();
 const DECIMAL_COUNTS = new Map(currencyCodes.data.map(({ code, digits }) => [code, digits]));
 
 /** Returns `amount` with exactly the decimals of `currency`: "8.5" in EUR gives "8.50". */
@@ -20,6 +20,10 @@ export function sumAmounts(amounts, currency) {
 
 export function isZeroAmount(amount) {
   return new Decimal(amount).isZero();
+}
+
+export function isSameAmount(first, second) {
+  return new Decimal(first).equals(second);
 }
 
 function addGrouping(amount) {
@@ -80,18 +84,17 @@ export function parseAmount(input, currency) {
 }
 
 export function createCurrencyField({ required = false } = {}) {
-  return createEnumField({ label: 'Currency', values: [...DECIMAL_COUNTS.keys()], required });
+  return createEnumField({ label: 'Currency', values: CURRENCY_CODES, required });
 }
 
 /**
  * Casts a typed amount to its normalized string. The currency is the sibling field `currency`,
  * or else `currency` in the yup context.
  */
-export function createAmountField({ label, required = false }) {
+export function createAmountField({ label }) {
   return createField({
     isValid: (value) => typeof value === 'string' || Number.isFinite(value),
     invalidMessage: `${label} must be an amount`,
-    requiredMessage: required && `${label} is required`,
   }).when(['currency', '$currency'], ([siblingCurrency, contextCurrency], field) => {
     const currency = siblingCurrency ?? contextCurrency;
     if (!DECIMAL_COUNTS.has(currency)) return field;

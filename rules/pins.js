@@ -1,5 +1,6 @@
 // A pin is anything that the map shows: `{ id, category, name, address, lat, lng, distance }`.
 // `category` is a place's category, "activity" or "hostel". `distance` is in metres from the hostel.
+import { hasEnded } from './activityStates.js';
 import { measureDistance } from './distance.js';
 import { matchesSearch } from './text.js';
 
@@ -19,8 +20,7 @@ export function createMeetingPins(activities, hostel, now) {
   const nextActivities = new Map();
   for (const activity of activities) {
     const key = activity.seriesId ?? activity.id;
-    const hasEnded = Date.parse(activity.endAt) <= Date.parse(now);
-    if (!hasEnded && !nextActivities.has(key)) nextActivities.set(key, activity);
+    if (!hasEnded(activity, now) && !nextActivities.has(key)) nextActivities.set(key, activity);
   }
   return [...nextActivities.values()].map(({ id, title, startAt, meetingPoint }) => ({
     id,

@@ -1,3 +1,4 @@
+import { pickChangedValues } from './changedValues.js';
 import { createLatitudeField, createLongitudeField } from './coordinates.js';
 import {
   createBooleanField,
@@ -23,10 +24,7 @@ export const newPlaceSchema = placeSchema.shape({ clientId: createIdField({ labe
 
 /** Returns the cast `values` that differ from `place`. A moved pin yields both of its coordinates. */
 export function pickPlaceChanges(place, values) {
-  const savedValues = placeSchema.cast(place);
-  const changes = Object.fromEntries(
-    Object.entries(values).filter(([name, value]) => value !== savedValues[name]),
-  );
+  const changes = pickChangedValues(values, placeSchema.cast(place));
   const isMoved = 'lat' in changes || 'lng' in changes;
   return isMoved ? { ...changes, lat: values.lat, lng: values.lng } : changes;
 }

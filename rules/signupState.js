@@ -1,4 +1,4 @@
-import { hasStarted, isFull } from './activityStates.js';
+import { hasEnded, hasStarted, isFull } from './activityStates.js';
 
 /**
  * Returns the viewing guest's sign-up state for `activity` at the timestamp `now`: cancelled, ended, going,
@@ -7,7 +7,7 @@ import { hasStarted, isFull } from './activityStates.js';
 export function getSignupState(activity, now) {
   const isStarted = hasStarted(activity, now);
   if (activity.status === 'cancelled') return 'cancelled';
-  if (Date.parse(activity.endAt) <= Date.parse(now)) return 'ended';
+  if (hasEnded(activity, now)) return 'ended';
   if (activity.signedUp) return isStarted ? 'goingStarted' : 'going';
   if (activity.waitlistPosition && !isStarted) return 'waiting';
   if (!activity.signupOpen) return 'closed';

@@ -42,3 +42,8 @@ export function matchesSearch(query, values) {
 export function formatCount(count, singular, plural = `${singular}s`) {
   return `${count} ${count === 1 ? singular : plural}`;
 }
+
+/** Returns true when `text` has a control character or a lone surrogate. */
+export function hasUnprintableCharacter(text) {
+  return /[\p{Cc}\p{Cs}]/u.test(text);
+}

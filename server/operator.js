@@ -1,5 +1,6 @@
 import { isUuid } from '@bunkside/rules/fields.js';
 import { foldText } from '@bunkside/rules/text.js';
+import { SEARCH_TEXT } from './access/hostelDirectory.js';
 import { queryRows } from './database/queries.js';
 import { runWithTemporaryPool } from './database/temporaryPool.js';
 import { exitWithError, StartupError } from './StartupError.js';
@@ -15,7 +16,7 @@ DATABASE_URL is required.`;
 function findHostels(pool, text) {
   return queryRows(
     pool,
-    "SELECT * FROM hostels WHERE strpos(name_key || ' ' || city_key, $1) > 0 ORDER BY name_key, city_key",
+    `SELECT * FROM hostels WHERE strpos(${SEARCH_TEXT}, $1) > 0 ORDER BY name_key, city_key`,
     [foldText(text)],
   );
 }

@@ -2,26 +2,24 @@ import { useEffect, useState } from 'react';
 import { Animated, Platform } from 'react-native';
 import { isMotionReduced } from '../services/motion';
 
-const STAGGER_MS = 50;
-const MAX_ANIMATED_INDEX = 5;
 const TIMING = { toValue: 1, duration: 220, useNativeDriver: Platform.OS !== 'web' };
 
 /**
- * Fades and raises its children on mount. `index` staggers the first rows of a list.
+ * Fades and raises its children on mount.
  * It uses Animated because every screen has one, and Reanimated would then be part of a browser's first load.
  */
-export default function Entrance({ index = 0, distance = 12, style, ...viewProps }) {
+export default function Entrance({ distance = 12, style, ...viewProps }) {
   const [progress] = useState(() => new Animated.Value(0));
-  const [delay] = useState(isMotionReduced() || index > MAX_ANIMATED_INDEX ? null : index * STAGGER_MS);
+  const [isAnimated] = useState(!isMotionReduced());
 
   useEffect(() => {
-    if (delay !== null) Animated.timing(progress, { ...TIMING, delay }).start();
-  }, [delay, progress]);
+    if (isAnimated) Animated.timing(progress, TIMING).start();
+  }, [isAnimated, progress]);
 
   const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [distance, 0] });
   return (
     <Animated.View
-      style={[style, delay !== null && { opacity: progress, transform: [{ translateY }] }]}
+      style={[style, isAnimated && { opacity: progress, transform: [{ translateY }] }]}
       {...viewProps}
     />
   );

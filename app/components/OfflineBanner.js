@@ -13,7 +13,7 @@ export default function OfflineBanner(props) {
   return useIsOffline() ? <VisibleBanner {...props} /> : null;
 }
 
-function VisibleBanner({ updatedAt, style }) {
+function VisibleBanner({ updatedAt }) {
   const styles = useStyles();
   const deviceTimeMs = useDeviceTime();
   const { fulfilledTimeStamp } = useHostel();
@@ -22,7 +22,7 @@ function VisibleBanner({ updatedAt, style }) {
     ? `last updated ${formatElapsedTime(deviceTimeMs - updatedAtMs)}`
     : 'check your connection';
   return (
-    <Row role="status" aria-live="polite" style={[styles.banner, style]}>
+    <Row role="status" aria-live="polite" style={styles.banner}>
       <Icon name="wifi-off" size={16} color="warning" />
       <AppText
         variant="caption"

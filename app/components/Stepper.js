@@ -4,9 +4,9 @@ import AppText from './AppText';
 import IconButton from './IconButton';
 import Row from './Row';
 
-/** `unitLabel` names the buttons, as in "More nights". `valueLabel` is the visible text, as in "2 nights". */
-export default function Stepper({ value, min, max, unitLabel, valueLabel = String(value), onChange }) {
-  useAnnouncement(valueLabel);
+/** `unitLabel` names the buttons, as in "More nights". */
+export default function Stepper({ value, min, max, unitLabel, onChange }) {
+  useAnnouncement(String(value));
   return (
     <Row>
       <IconButton
@@ -16,7 +16,7 @@ export default function Stepper({ value, min, max, unitLabel, valueLabel = Strin
         onPress={() => onChange(value - 1)}
       />
       <AppText aria-live="polite" weight="bold" centered style={styles.value}>
-        {valueLabel}
+        {value}
       </AppText>
       <IconButton
         icon="plus"

@@ -22,7 +22,6 @@ export const FONT_FAMILIES = {
 };
 
 export const TEXT_VARIANTS = {
-  hero: { fontSize: 32, lineHeight: 40, fontFamily: FONT_FAMILIES.bold },
   detailTitle: { fontSize: 28, lineHeight: 36, fontFamily: FONT_FAMILIES.bold },
   tabTitle: { fontSize: 24, lineHeight: 32, fontFamily: FONT_FAMILIES.bold },
   price: { fontSize: 22, lineHeight: 28, fontFamily: FONT_FAMILIES.bold },

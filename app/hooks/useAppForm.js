@@ -6,7 +6,7 @@ import { showToast } from '../services/toast';
 import { useAction } from './useAction';
 
 /**
- * Returns react-hook-form's form, plus `submit`, `isSaving` and `hasUnsavedChanges`.
+ * Returns react-hook-form's form, plus `submit`, `isSaving`, `hasUnsavedChanges` and `pickDirtyValues`.
  * `onSubmit` receives the values cast by `schema`. When it rejects with an API error, the form keeps its
  * values, shows a toast, and shows `error.fields` beside the fields.
  */
@@ -27,8 +27,18 @@ export function useAppForm({ schema, defaultValues, context, onSubmit }) {
     }
   }
 
+  function pickDirtyValues(values) {
+    return Object.fromEntries(Object.entries(values).filter(([name]) => form.getFieldState(name).isDirty));
+  }
+
   const [submit, isSaving] = useAction(() =>
     form.handleSubmit(saveValues, () => showToast('Check the highlighted fields'))(),
   );
-  return { ...form, submit, isSaving, hasUnsavedChanges: form.formState.isDirty && !isSaving };
+  return {
+    ...form,
+    pickDirtyValues,
+    submit,
+    isSaving,
+    hasUnsavedChanges: form.formState.isDirty && !isSaving,
+  };
 }

@@ -12,8 +12,7 @@ export function useProfileForm({ schema, defaultValues }) {
     schema,
     defaultValues,
     async onSubmit(values) {
-      const changedNames = Object.keys(schema.fields).filter((name) => form.getFieldState(name).isDirty);
-      await updateMe(Object.fromEntries(changedNames.map((name) => [name, values[name]]))).unwrap();
+      await updateMe(form.pickDirtyValues(values)).unwrap();
       showToast('Profile saved');
       navigation.goBack();
     },

@@ -4,7 +4,7 @@ import { queryRow, queryRows } from '../database/queries.js';
 import { HttpError } from '../http/errors.js';
 
 const PUBLIC_COLUMNS = 'id, name, city, address';
-const SEARCH_TEXT = `name_key || ' ' || city_key`;
+export const SEARCH_TEXT = `name_key || ' ' || city_key`;
 const MAX_SEARCH_RESULTS = 20;
 
 function escapeLikePattern(text) {

@@ -1,10 +1,10 @@
-import { normalizeAmount } from '@bunkside/rules/money.js';
+import { isSameAmount, normalizeAmount } from '@bunkside/rules/money.js';
 import { createValidationError } from '../http/errors.js';
 
 /** Returns `price` with the decimals of `currency`, or throws 400 when that would round it. */
 function normalizePrice(price, currency) {
   const amount = normalizeAmount(price, currency);
-  if (Number(amount) !== Number(price)) {
+  if (!isSameAmount(amount, price)) {
     throw createValidationError({ price: `${price} has too many decimals for ${currency}` });
   }
   return amount;

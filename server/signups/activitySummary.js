@@ -1,5 +1,6 @@
 // The activity row is the lock for its seats, payments and waiting list.
 // Lock order: the membership, then activities by id, then their rows.
+import { hasEnded } from '@bunkside/rules/activityStates.js';
 import { MAX_SIGNUPS_PER_ACTIVITY } from '@bunkside/rules/limits.js';
 import { normalizeAmount } from '@bunkside/rules/money.js';
 import { queryRow } from '../database/queries.js';
@@ -43,7 +44,7 @@ export function assertNotCancelled(activity) {
 }
 
 export function assertNotPast(activity, now) {
-  if (activity.endAt <= now) throw createConflictError('activity_ended');
+  if (hasEnded(activity, now)) throw createConflictError('activity_ended');
 }
 
 export function assertBelowSignupLimit(activity) {

@@ -1,3 +1,4 @@
+import { hasStarted } from '@bunkside/rules/activityStates.js';
 import { MAX_SIGNUPS_PER_ACTIVITY } from '@bunkside/rules/limits.js';
 import { isUniqueViolation } from '../database/errors.js';
 import { createKeyedQueue } from '../database/keyedQueue.js';
@@ -91,7 +92,7 @@ export function cancelGuestSignup({ pool, clock }, session, activityId) {
     const signup = await findGuestSignup(transaction, activityId, session.id);
     if (!signup) return;
     const now = clock.now();
-    if (activity.startAt <= now) throw createConflictError('activity_started');
+    if (hasStarted(activity, now)) throw createConflictError('activity_started');
     await releaseSeats(transaction, { signupIds: [signup.id], reason: 'guest_cancelled', now });
   });
 }

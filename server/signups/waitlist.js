@@ -1,4 +1,4 @@
-import { isFull } from '@bunkside/rules/activityStates.js';
+import { hasStarted, isFull } from '@bunkside/rules/activityStates.js';
 import { queryRow, queryRows, runTransaction } from '../database/queries.js';
 import { requireRecord } from '../http/errors.js';
 import {
@@ -35,7 +35,7 @@ async function lockActiveMembership(transaction, membershipId) {
 
 async function assertCanJoinWaitlist(transaction, { activity, membershipId, now }) {
   assertNotCancelled(activity);
-  if (activity.startAt <= now) throw createConflictError('activity_started');
+  if (hasStarted(activity, now)) throw createConflictError('activity_started');
   if (await findGuestSignup(transaction, activity.id, membershipId))
     throw createConflictError('already_signed_up');
   if (!activity.signupOpen) throw createConflictError('signup_closed');

@@ -31,7 +31,7 @@ export default function EditSignupSheet({ signup, activity, now, onClose }) {
   const { dirtyFields } = form.formState;
 
   async function saveChanges(values) {
-    const changes = Object.fromEntries(Object.entries(values).filter(([name]) => dirtyFields[name]));
+    const changes = form.pickDirtyValues(values);
     await updateSignup({ id: signup.id, activityId: activity.id, changes }).unwrap();
     onClose();
   }

@@ -7,7 +7,7 @@ import Photo from '../Photo';
 import { pickCoverDrawing } from './coverDrawings';
 
 /** Shows the photo at `url`, or a drawing chosen from `title` when there is no photo or it fails to load. */
-export default function Cover({ url, title = '', size, label, style }) {
+export default function Cover({ url, title = '', size, style }) {
   const styles = useStyles();
   const isOffline = useIsOffline();
   const [failure, setFailure] = useState({});
@@ -19,7 +19,6 @@ export default function Cover({ url, title = '', size, label, style }) {
         <Photo
           url={url}
           size={size}
-          label={label}
           style={StyleSheet.absoluteFill}
           onError={() => setFailure({ url, isOffline })}
         />

@@ -6,7 +6,7 @@ import { createThemedStyles, useTheme } from '../../hooks/useTheme';
 import InputBox from './InputBox';
 
 /** A styled TextInput that is not bound to a form. `label` is its accessible name. */
-export default function Input({ label, icon, trailing, isInvalid, onFocus, onBlur, ...inputProps }) {
+export default function Input({ label, icon, trailing, isInvalid, onBlur, ...inputProps }) {
   const { colors, scheme } = useTheme();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
@@ -19,10 +19,7 @@ export default function Input({ label, icon, trailing, isInvalid, onFocus, onBlu
         maxFontSizeMultiplier={2}
         placeholderTextColor={colors.muted}
         style={[styles.input, inputProps.multiline && styles.multiline]}
-        onFocus={() => {
-          setIsFocused(true);
-          onFocus?.();
-        }}
+        onFocus={() => setIsFocused(true)}
         onBlur={() => {
           setIsFocused(false);
           onBlur?.();

@@ -16,11 +16,10 @@ export default function PickerButton({
   placeholder = 'Choose',
   disabled,
   onPress,
-  style,
 }) {
   const text = valueLabel ?? placeholder;
   return (
-    <FieldFrame label={label} hint={hint} error={error} style={style}>
+    <FieldFrame label={label} hint={hint} error={error}>
       <Touchable aria-label={`${label}: ${text}`} disabled={disabled} onPress={onPress} style={styles.button}>
         <InputBox icon={icon} isInvalid={Boolean(error)}>
           <AppText color={valueLabel ? 'text' : 'muted'} numberOfLines={2} style={styles.value}>

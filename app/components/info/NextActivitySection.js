@@ -1,3 +1,4 @@
+import { hasStarted } from '@bunkside/rules/activityStates.js';
 import { activityApi } from '../../services/api/activityApi';
 import ActivityRow from '../activities/ActivityRow';
 import Section from '../Section';
@@ -7,7 +8,7 @@ export default function NextActivitySection({ now }) {
   // SessionEffects holds the subscription that fetches the board.
   const { nextActivity } = activityApi.endpoints.getActivities.useQueryState(undefined, {
     selectFromResult: ({ data }) => ({
-      nextActivity: data?.find(({ startAt }) => Date.parse(startAt) > Date.parse(now)),
+      nextActivity: data?.find((activity) => !hasStarted(activity, now)),
     }),
   });
   if (!nextActivity) return null;

@@ -2,9 +2,8 @@ import { formatCount } from '@bunkside/rules/text.js';
 import { formatDate } from '@bunkside/rules/time.js';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { meApi } from '../../services/api/meApi';
 import AppText from '../AppText';
-import DepartureSheet from '../Modal/DepartureSheet';
+import EditDepartureSheet from '../Modal/EditDepartureSheet';
 import Row from '../Row';
 import DateTile from './DateTile';
 
@@ -26,7 +25,6 @@ function getTexts({ phase, remainingNightCount, lastDate }, hasDepartureDate) {
 
 /** `progress` is the result of getStayProgress. */
 export default function StaySummary({ departureDate, progress }) {
-  const [updateMe] = meApi.useUpdateMeMutation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { headline, detail } = getTexts(progress, Boolean(departureDate));
 
@@ -42,12 +40,9 @@ export default function StaySummary({ departureDate, progress }) {
         </AppText>
       </View>
       <DateTile date={departureDate} onPress={() => setIsSheetOpen(true)} />
-      <DepartureSheet
+      <EditDepartureSheet
         visible={isSheetOpen}
-        title="When do you leave?"
-        submitLabel="Save"
         initialDate={departureDate}
-        onSubmit={(values) => updateMe(values).unwrap()}
         onClose={() => setIsSheetOpen(false)}
       />
     </Row>

@@ -1,9 +1,9 @@
 import Mapbox from '@rnmapbox/maps';
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { SPACING } from '../../constants/layout';
 import { CAMERA_DURATION_MS, ZOOM } from '../../constants/map';
+import { isMotionReduced } from '../../services/motion';
 
 const ANCHORS = {
   center: { x: 0.5, y: 0.5 },
@@ -49,7 +49,7 @@ function MapboxView({ themeConfig, camera, markers, isInteractive, bottomInset, 
   const cameraRef = useRef(null);
   // MapView mounts its Camera only after layout, so earlier moves must reach it as the default.
   const defaultStop = useMemo(() => convertToCameraStop({ zoom: ZOOM.street, ...camera }), [camera]);
-  const animationDuration = useReducedMotion() ? 0 : CAMERA_DURATION_MS;
+  const animationDuration = isMotionReduced() ? 0 : CAMERA_DURATION_MS;
   const styleProps = useMemo(() => {
     const { mapboxStyleUrl, style } = themeConfig;
     return mapboxStyleUrl ? { styleURL: mapboxStyleUrl } : { styleJSON: JSON.stringify(style) };

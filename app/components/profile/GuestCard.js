@@ -20,7 +20,7 @@ export default function GuestCard({ guest, style, onPress }) {
       <Row gap="md">
         <Avatar id={guest.id} name={guest.displayName} photoUrl={guest.photoUrl} size={60} />
         <View style={styles.texts}>
-          <AppText weight="bold" numberOfLines={2} style={styles.name}>
+          <AppText weight="bold" numberOfLines={2}>
             {guest.displayName}
           </AppText>
           {Boolean(guest.country) && (
@@ -43,6 +43,5 @@ export default function GuestCard({ guest, style, onPress }) {
 
 const styles = StyleSheet.create({
   texts: { flex: 1, gap: 2 },
-  name: { textAlign: 'left' },
   badge: { alignSelf: 'flex-start', marginVertical: SPACING.xs },
 });

@@ -2,15 +2,13 @@ import { formatDayAndTime, formatRelativeDay } from '@bunkside/rules/time.js';
 import { useState } from 'react';
 import { useHostelNow } from '../../hooks/useHostelNow';
 import { useLeaveHostel } from '../../hooks/useLeaveHostel';
-import { meApi } from '../../services/api/meApi';
 import Card from '../Card';
 import ListRow from '../ListRow';
-import DepartureSheet from '../Modal/DepartureSheet';
+import EditDepartureSheet from '../Modal/EditDepartureSheet';
 import Section from '../Section';
 
 export default function StaySection({ me }) {
   const now = useHostelNow();
-  const [updateMe] = meApi.useUpdateMeMutation();
   const [leaveHostel] = useLeaveHostel();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
@@ -30,12 +28,9 @@ export default function StaySection({ me }) {
         />
         <ListRow icon="logout" tone="danger" title="Leave hostel" onPress={leaveHostel} />
       </Card>
-      <DepartureSheet
+      <EditDepartureSheet
         visible={isSheetOpen}
-        title="When do you leave?"
-        submitLabel="Save"
         initialDate={me.departureDate}
-        onSubmit={(departure) => updateMe(departure).unwrap()}
         onClose={() => setIsSheetOpen(false)}
       />
     </Section>

@@ -1,5 +1,4 @@
 import { FORMER_GUEST_NAME } from '@bunkside/rules/displayName.js';
-import { StyleSheet } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { safetyApi } from '../../services/api/safetyApi';
 import { showToast } from '../../services/toast';
@@ -26,9 +25,7 @@ export default function BlockedGuestCard({ guest: { id, displayName }, onReport 
   ];
   return (
     <Card>
-      <AppText weight="bold" style={styles.name}>
-        {displayName}
-      </AppText>
+      <AppText weight="bold">{displayName}</AppText>
       {!hasProfile && (
         <AppText variant="small" color="muted">
           Their profile is gone. They stay blocked if they join again on the same device.
@@ -38,5 +35,3 @@ export default function BlockedGuestCard({ guest: { id, displayName }, onReport 
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ name: { textAlign: 'left' } });

@@ -34,9 +34,7 @@ export default function ReportCard({ report, now, onOpenProfile }) {
       <Row gap="md">
         <Avatar id={subject.id} name={subject.displayName} photoUrl={subject.photoUrl} />
         <View style={styles.subject}>
-          <AppText weight="bold" style={styles.name}>
-            {subject.displayName}
-          </AppText>
+          <AppText weight="bold">{subject.displayName}</AppText>
           <AppText variant="caption" color="muted">
             {describeSubject(report, now)}
           </AppText>
@@ -70,7 +68,6 @@ export default function ReportCard({ report, now, onOpenProfile }) {
 const useStyles = createThemedStyles((colors) => ({
   reason: { alignSelf: 'flex-start' },
   subject: { flex: 1 },
-  name: { textAlign: 'left' },
   message: {
     padding: SPACING.md,
     borderRadius: RADIUS.lg,
