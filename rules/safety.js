@@ -40,3 +40,14 @@ export const muteSchema = createSchema({
 export const blockedWordSchema = createSchema({
   word: createTextField({ label: 'A word or phrase', max: 40, required: true }),
 });
+
+/** Groups `reports` by the message or profile that they are about, since the server resolves those together. */
+export function groupReportsByTarget(reports) {
+  const groups = new Map();
+  for (const report of reports) {
+    const targetId = report.message?.id ?? report.subject.id;
+    if (!groups.has(targetId)) groups.set(targetId, []);
+    groups.get(targetId).push(report);
+  }
+  return [...groups.values()];
+}

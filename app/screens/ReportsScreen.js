@@ -1,3 +1,4 @@
+import { groupReportsByTarget } from '@bunkside/rules/safety.js';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import EmptyState from '../components/EmptyState';
@@ -31,12 +32,12 @@ export default function ReportsScreen() {
     }
     return (
       <ResultList
-        data={reports}
-        keyExtractor={(report) => report.id}
+        data={groupReportsByTarget(reports)}
+        keyExtractor={([firstReport]) => firstReport.id}
         contentContainerStyle={{ paddingBottom: bottomInset + SPACING.xxl }}
         renderItem={({ item }) => (
           <View style={styles.item}>
-            <ReportCard report={item} now={now} onOpenProfile={setPreviewedGuestId} />
+            <ReportCard reports={item} now={now} onOpenProfile={setPreviewedGuestId} />
           </View>
         )}
       />

@@ -27,11 +27,11 @@ export default function ReportSheet({ messageId, guestId, onClose }) {
       submitLabel="Send report"
       onClose={onClose}
     >
-      <ReasonField form={form} name="reason" label="What’s wrong?" />
       <Notice
         icon="shield-lock-outline"
-        message="They never find out who reported them. If anyone is in danger, go to reception now."
+        message="If anyone is in danger, go to reception now. The person you report never finds out it was you."
       />
+      <ReasonField form={form} name="reason" label="What’s wrong?" />
       <TextField form={form} name="note" label="Anything to add? (optional)" multiline />
     </FormSheet>
   );

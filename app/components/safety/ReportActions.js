@@ -7,16 +7,17 @@ import { confirmAction } from '../../services/confirm';
 import AppText from '../AppText';
 import ButtonRow from '../ButtonRow';
 
-function confirmDismissal() {
+function confirmDismissal(reportCount) {
   return confirmAction({
-    title: 'Dismiss this report?',
-    message: 'It leaves the list, and nothing else changes.',
+    title: reportCount === 1 ? 'Dismiss this report?' : `Dismiss these ${reportCount} reports?`,
+    message: 'This card leaves the list, and nothing else changes.',
     confirmLabel: 'Dismiss',
   });
 }
 
-/** Each action resolves the report. All but Dismiss also delete the reported message. */
-export default function ReportActions({ report: { id: reportId, message, subject } }) {
+/** Each action resolves all `reports`, which share a target. All but Dismiss also delete the reported message. */
+export default function ReportActions({ reports }) {
+  const [{ id: reportId, message, subject }] = reports;
   const muteGuest = useMuteGuest();
   const removeGuest = useRemoveGuest();
   const [resolveReport] = safetyApi.useResolveReportMutation();
@@ -29,7 +30,10 @@ export default function ReportActions({ report: { id: reportId, message, subject
   const canRestrict = subject.role === 'guest' && subject.id !== null;
   const upholdReport = (runStep) => resolveAfter(runStep, { deleteMessage: hasMessage });
   const buttons = [
-    { label: 'Dismiss', onPress: () => resolveAfter(confirmDismissal, { deleteMessage: false }) },
+    {
+      label: 'Dismiss',
+      onPress: () => resolveAfter(() => confirmDismissal(reports.length), { deleteMessage: false }),
+    },
     canRestrict && { label: 'Mute', onPress: () => upholdReport(() => muteGuest(subject)) },
     hasMessage && {
       label: 'Delete message',

@@ -20,23 +20,29 @@ function describeSubject({ message, subject }, now) {
   return parts.filter(Boolean).join(' · ');
 }
 
-export default function ReportCard({ report, now, onOpenProfile }) {
+/** Shows all open `reports` about one message or profile. */
+export default function ReportCard({ reports, now, onOpenProfile }) {
   const styles = useStyles();
-  const { message, subject } = report;
+  const [{ id, message, subject }] = reports;
+  const reasons = [...new Set(reports.map(({ reason }) => reason))];
   return (
     <Card>
-      <Badge
-        label={REPORT_REASON_LABELS[report.reason]}
-        icon="flag"
-        tone={report.reason === 'danger' ? 'danger' : 'warning'}
-        style={styles.reason}
-      />
+      <Row wrap>
+        {reasons.map((reason) => (
+          <Badge
+            key={reason}
+            label={REPORT_REASON_LABELS[reason]}
+            icon="flag"
+            tone={reason === 'danger' ? 'danger' : 'warning'}
+          />
+        ))}
+      </Row>
       <Row gap="md">
         <Avatar id={subject.id} name={subject.displayName} photoUrl={subject.photoUrl} />
         <View style={styles.subject}>
           <AppText weight="bold">{subject.displayName}</AppText>
           <AppText variant="caption" color="muted">
-            {describeSubject(report, now)}
+            {describeSubject({ message, subject }, now)}
           </AppText>
         </View>
         {subject.isCurrentGuest && (
@@ -54,19 +60,20 @@ export default function ReportCard({ report, now, onOpenProfile }) {
           </AppText>
         </View>
       )}
-      <View>
-        <AppText variant="caption" color="muted">
-          {`Reported by ${report.reporterName ?? 'a guest'} · ${formatDayAndTime(report.createdAt, now)}`}
-        </AppText>
-        {Boolean(report.note) && <AppText variant="small">{`“${report.note}”`}</AppText>}
-      </View>
-      <ReportActions key={report.id} report={report} />
+      {reports.map((report) => (
+        <View key={report.id}>
+          <AppText variant="caption" color="muted">
+            {`Reported by ${report.reporterName ?? 'a guest'} · ${formatDayAndTime(report.createdAt, now)}`}
+          </AppText>
+          {Boolean(report.note) && <AppText variant="small">{`“${report.note}”`}</AppText>}
+        </View>
+      ))}
+      <ReportActions key={id} reports={reports} />
     </Card>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  reason: { alignSelf: 'flex-start' },
   subject: { flex: 1 },
   message: {
     padding: SPACING.md,
