@@ -2,9 +2,16 @@ import { countries, getEmojiFlag } from 'countries-list';
 import { createField } from './fields.js';
 import { foldText } from './text.js';
 
-/** `code` is ISO 3166-1 alpha-2. */
+const EXTRA_ALIASES = { GB: ['England', 'Scotland', 'Wales', 'Northern Ireland'] };
+
+/** `code` is ISO 3166-1 alpha-2. `otherNames` are the native name and common aliases, such as "USA". */
 export const COUNTRIES = Object.entries(countries)
-  .map(([code, { name, native }]) => ({ code, name, nativeName: native, nameKey: foldText(name) }))
+  .map(([code, { name, native, alias = [] }]) => ({
+    code,
+    name,
+    otherNames: [native, ...alias, ...(EXTRA_ALIASES[code] ?? [])],
+    nameKey: foldText(name),
+  }))
   .sort((first, second) => (first.nameKey < second.nameKey ? -1 : 1));
 
 /** Returns "🇧🇷 Brazil" for "BR". */

@@ -40,7 +40,8 @@ export function filterPins(pins, filter) {
   return pins.filter((pin) => (filter === 'staffPicks' ? pin.staffPick : pin.category === filter));
 }
 
+/** The category is searched in the plural, which also matches the singular. */
 export function searchPins(pins, query) {
   if (query === '') return pins;
-  return pins.filter((pin) => matchesSearch(query, [pin.name, pin.category, pin.address, pin.note]));
+  return pins.filter((pin) => matchesSearch(query, [pin.name, `${pin.category}s`, pin.address, pin.note]));
 }

@@ -31,11 +31,15 @@ export function foldText(text) {
     .replace(REPLACED_LETTER_PATTERN, (letter) => LETTER_REPLACEMENTS[letter]);
 }
 
-/** Returns true when every word of `query` occurs in `values`. Null values are skipped. */
+function foldSearchText(text) {
+  return foldText(text).replaceAll("'", '');
+}
+
+/** Returns true when every word of `query` occurs in `values`, ignoring apostrophes. Null values are skipped. */
 export function matchesSearch(query, values) {
-  const searchedText = foldText(values.filter(Boolean).join(' '));
-  return foldText(query)
-    .split(' ')
+  const searchedText = foldSearchText(values.filter(Boolean).join(' '));
+  return foldSearchText(query)
+    .split(/[ ,]/)
     .every((word) => searchedText.includes(word));
 }
 

@@ -12,7 +12,7 @@ function escapeLikePattern(text) {
 }
 
 /** Returns listed hostels whose name or city contains every word of `query`; name prefixes come first. */
-export function searchHostels(database, query) {
+function findHostelsByWords(database, query) {
   const pattern = escapeLikePattern(foldText(query));
   const wordPatterns = pattern.split(' ').map((word) => `%${word}%`);
   // One condition per word, because the trigram index does not serve LIKE ALL (array).
@@ -28,6 +28,23 @@ export function searchHostels(database, query) {
      LIMIT ${MAX_SEARCH_RESULTS}`,
     [`${pattern}%`, ...wordPatterns],
   );
+}
+
+/** Returns listed hostels that resemble `query` by pg_trgm's default thresholds, closest first. */
+function findSimilarHostels(database, query) {
+  return queryRows(
+    database,
+    `SELECT ${PUBLIC_COLUMNS} FROM hostels WHERE listed AND ((${SEARCH_TEXT}) % $1 OR (${SEARCH_TEXT}) %> $1)
+      ORDER BY greatest(similarity(name_key, $1), similarity(${SEARCH_TEXT}, $1)) DESC, name_key
+      LIMIT ${MAX_SEARCH_RESULTS}`,
+    [foldText(query)],
+  );
+}
+
+/** Without an exact match, tolerates typing errors and extra words, as in "The Riverhouse Hostel". */
+export async function searchHostels(database, query) {
+  const hostels = await findHostelsByWords(database, query);
+  return hostels.length > 0 ? hostels : findSimilarHostels(database, query);
 }
 
 export function createInvalidJoinKeyError() {

@@ -155,3 +155,37 @@ test('after Delete my data, a chat that is already open reads "Former guest"', a
   await expect(anaPage.getByText('Former guest')).toHaveCount(2);
   await expect(anaPage.getByTestId('chat-list')).not.toContainText('Ben');
 });
+
+test('a country is found by its everyday name, and commas separate destinations', async ({
+  server,
+  openApp,
+}) => {
+  const guest = await createGuest(server, await createHostel(server));
+  const page = await openApp(guest, 'edit-profile');
+
+  await getButton(page, /^Home country/).click();
+  await getField(page, 'Search').fill('holland');
+  await getButton(page, /Netherlands/).click();
+  await getField(page, 'Add a destination').fill('Porto, Madrid,');
+  await getButton(page, 'Save').click();
+
+  await expect(getToast(page)).toHaveText('Profile saved');
+  expect((await guest.get('/me')).body).toMatchObject({ country: 'NL', destinations: ['Porto', 'Madrid'] });
+});
+
+test('reports about one guest share a card, and dismissing it names them all', async ({
+  server,
+  openApp,
+}) => {
+  const hostel = await createHostel(server);
+  const subject = await createGuest(server, hostel);
+  for (const reason of ['spam', 'danger']) {
+    await (await createGuest(server, hostel)).post('/reports', { guestId: subject.id, reason });
+  }
+  const page = await openApp(hostel.owner, 'reports');
+  await expect(page.getByText(/^Reported by/)).toHaveCount(2);
+
+  await getButton(page, 'Dismiss').click();
+
+  await expect(page.getByText('Dismiss these 2 reports?')).toBeVisible();
+});

@@ -293,6 +293,12 @@ describe('text', () => {
     'bunkside://app',
   ])('%s stays text', (text) => expect(splitLinks(text)).toEqual([{ text }]));
 
+  test('a www address becomes an https link', () => {
+    expect(splitLinks('www.example.com')).toEqual([
+      { text: 'www.example.com', url: 'https://www.example.com' },
+    ]);
+  });
+
   test.each([
     ['🎉', true],
     ['❤️ 👍🏽 🇵🇹', true],

@@ -61,6 +61,15 @@ test('search ignores case and accents', () => {
   assert.deepEqual(searchPins([CAFE, MUSEUM], ' SAO cafe'), [CAFE]);
 });
 
+test('search matches a category in the plural, as its chip writes it', () => {
+  assert.deepEqual(searchPins([CAFE, MUSEUM], 'museums'), [MUSEUM]);
+});
+
+test('search ignores apostrophes', () => {
+  const bar = { ...CAFE, name: 'Crow’s Nest' };
+  assert.deepEqual(searchPins([bar, MUSEUM], 'crows nest'), [bar]);
+});
+
 test('search covers the note', () => {
   assert.deepEqual(searchPins([CAFE, MUSEUM], 'free'), [MUSEUM]);
 });

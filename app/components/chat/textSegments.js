@@ -1,18 +1,20 @@
 import { find as findLinks } from 'linkifyjs';
 
 const WEB_URL_PATTERN = /^https?:\/\//i;
+const WWW_PATTERN = /^www\./i;
 // One to three emoji, each a flag or a sequence of pictographs with optional modifiers and joiners.
 const SHORT_EMOJI_PATTERN =
   /^(?:(?:\p{Regional_Indicator}{2}|\p{Extended_Pictographic}(?:\p{Emoji_Modifier}|\ufe0f|\u200d\p{Extended_Pictographic})*) ?){1,3}$/u;
 
-/** Splits `body` into `{ text, url? }` segments. Only http and https addresses get a `url`. */
+/** Splits `body` into `{ text, url? }` segments. Only http, https and www addresses get a `url`. */
 export function splitLinks(body) {
   const segments = [];
   let offset = 0;
   for (const { value, start, end } of findLinks(body, 'url')) {
-    if (!WEB_URL_PATTERN.test(value)) continue;
+    const address = WWW_PATTERN.test(value) ? `https://${value}` : value;
+    if (!WEB_URL_PATTERN.test(address)) continue;
     // Android matches the scheme of an intent case-sensitively.
-    const url = value.replace(WEB_URL_PATTERN, (scheme) => scheme.toLowerCase());
+    const url = address.replace(WEB_URL_PATTERN, (scheme) => scheme.toLowerCase());
     segments.push({ text: body.slice(offset, start) }, { text: value, url });
     offset = end;
   }

@@ -12,13 +12,12 @@ import Section from '../Section';
 import AvatarField from './AvatarField';
 import TagField, { commitTagDraft } from './TagField';
 
-const PUBLIC_HINT = 'Guests and staff here see this.';
 const COUNTRY_OPTIONS = [
   { value: null, label: 'Not shown' },
-  ...COUNTRIES.map(({ code, nativeName }) => ({
+  ...COUNTRIES.map(({ code, otherNames }) => ({
     value: code,
     label: formatCountry(code),
-    keywords: nativeName,
+    keywords: otherNames.join(' '),
   })),
 ];
 const TAG_FIELDS = [
@@ -54,28 +53,24 @@ export default function GuestProfileForm({ me }) {
   }
 
   return (
-    <Screen title="Edit profile" footer={<Button label="Save" busy={form.isSaving} onPress={handleSave} />}>
+    <Screen
+      title="Edit profile"
+      subtitle="What guests and staff here see"
+      footer={<Button label="Save" busy={form.isSaving} onPress={handleSave} />}
+    >
       <Card>
-        <AvatarField form={form} personId={me.id} personName={me.displayName} hint={PUBLIC_HINT} />
+        <AvatarField form={form} personId={me.id} personName={me.displayName} />
         <TextField
           form={form}
           name="displayName"
           label="Name"
           icon="account-outline"
           autoCapitalize="words"
-          hint={PUBLIC_HINT}
         />
-        <SelectField
-          form={form}
-          name="country"
-          label="Home country"
-          icon="earth"
-          options={COUNTRY_OPTIONS}
-          hint={PUBLIC_HINT}
-        />
+        <SelectField form={form} name="country" label="Home country" icon="earth" options={COUNTRY_OPTIONS} />
       </Card>
       {TAG_FIELDS.map((tagField) => (
-        <TagField key={tagField.name} form={form} hint="Guests and staff here see these." {...tagField} />
+        <TagField key={tagField.name} form={form} {...tagField} />
       ))}
       <Section title="Private">
         <Card>

@@ -15,15 +15,19 @@ function formatLimitMessage(max) {
   return `You can have up to ${max}. Remove one first.`;
 }
 
-/** Moves the text at `drafts.<name>` into the list `name`. Returns false, and sets an error, when it is invalid. */
+/** Moves the comma-separated tags at `drafts.<name>` into the list `name`. Sets an error and returns false if invalid. */
 export function commitTagDraft(form, { name, max, itemField }) {
   const draftName = `drafts.${name}`;
   const [tags, draft] = form.getValues([name, draftName]);
   if (draft.trim() === '') return true;
-  const draftField = itemField.test('limit', formatLimitMessage(max), () => tags.length < max);
   try {
-    const tag = draftField.validateSync(draft);
-    if (!includesTag(tags, tag)) form.setValue(name, [...tags, tag], { shouldDirty: true });
+    const nextTags = [...tags];
+    for (const text of draft.split(/[,，、]/).filter((part) => part.trim() !== '')) {
+      const tag = itemField.validateSync(text);
+      if (!includesTag(nextTags, tag)) nextTags.push(tag);
+    }
+    if (nextTags.length > max) throw new Error(formatLimitMessage(max));
+    form.setValue(name, nextTags, { shouldDirty: true });
     form.resetField(draftName);
     return true;
   } catch ({ message }) {

@@ -44,6 +44,24 @@ test('search lists names that start with the query first', async () => {
   assert.deepEqual(await searchNames('nest'), ['Nest Central', 'Alfama Nest']);
 });
 
+test('search finds a hostel despite extra words, punctuation or a typing error', async () => {
+  await createHostel(server, { name: 'Lemon Garden', city: 'Porto Sereno' });
+
+  for (const query of [
+    'Lemon Garden Hostel',
+    'the lemon garden',
+    'lemon garden, porto',
+    'lemongarden',
+    'lemon gardn',
+  ]) {
+    assert.equal((await searchNames(query))[0], 'Lemon Garden', query);
+  }
+});
+
+test('search finds nothing for an unrelated name', async () => {
+  assert.deepEqual(await searchNames('Zanzibar Treehut'), []);
+});
+
 test('search omits unlisted hostels', async () => {
   await createHostel(server, { name: 'Fake Palace', listed: false });
 
