@@ -1,12 +1,21 @@
 // Notices stay in the chat history, so they state absolute dates and never "today".
 import { formatTimeRange } from '@bunkside/rules/activitySchedule.js';
 import { isLastMinute } from '@bunkside/rules/activityStates.js';
+import { formatPrice } from '@bunkside/rules/money.js';
 import { formatCount } from '@bunkside/rules/text.js';
 import { formatDate, getTimePart } from '@bunkside/rules/time.js';
 import { postNotice } from '../chat/notices.js';
 
 function describeOccurrence({ title, startAt }) {
   return `${title} on ${formatDate(startAt)} at ${getTimePart(startAt)}`;
+}
+
+function describePrice({ price, currency }) {
+  return formatPrice(price, currency);
+}
+
+export function hasNewPrice(previous, activity) {
+  return describePrice(previous) !== describePrice(activity);
 }
 
 /** Posts one notice for all `updates` of a series, linked to the first and marked for all their signers. */
@@ -39,7 +48,8 @@ export async function announceMoves(transaction, updates, now) {
 
   const [{ previous, activity }] = updates;
   const newTime = `${formatDate(activity.startAt)}, ${formatTimeRange(activity)}`;
-  const text = `${describeOccurrence(previous)} has changed. When: ${newTime}. Where: ${activity.meetingPoint.label}.`;
+  const newPrice = hasNewPrice(previous, activity) ? ` Price: ${describePrice(activity)}.` : '';
+  const text = `${describeOccurrence(previous)} has changed. When: ${newTime}. Where: ${activity.meetingPoint.label}.${newPrice}`;
   await postSeriesNotice(transaction, { kind: 'activity_moved', text, updates, now });
 }
 

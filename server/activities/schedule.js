@@ -77,6 +77,8 @@ export function isSameSchedule(first, second) {
 /** Throws 400 when saving `activity` would publish it already ended. A draft may have any time. */
 export function assertNotEnded(activity, now) {
   if (activity.status === 'published' && hasEnded(activity, now)) {
-    throw createValidationError({ startAt: 'That time has already passed' });
+    throw createValidationError({
+      startAt: `That time has already passed on ${formatDate(activity.startAt)}. Check the date.`,
+    });
   }
 }

@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { createFieldError } from '../http/errors.js';
 import { handleActivityCancelled, handleActivityMoved, hasPayments } from '../signups/activityLifecycle.js';
 import { promoteWaitlist } from '../signups/promotion.js';
+import { hasNewPrice } from './activityNotices.js';
 import { updateActivityRow } from './activityRows.js';
 import { assertNotEnded, isSameSchedule } from './schedule.js';
 
@@ -11,15 +12,18 @@ async function assertCurrencyChangeAllowed(transaction, previous, activity) {
   throw createFieldError(409, 'currency_fixed', 'currency', message);
 }
 
-function hasMoved(previous, activity) {
+function concernsSigners(previous, activity) {
   return (
-    !isSameSchedule(previous, activity) || !isDeepStrictEqual(previous.meetingPoint, activity.meetingPoint)
+    !isSameSchedule(previous, activity) ||
+    !isDeepStrictEqual(previous.meetingPoint, activity.meetingPoint) ||
+    hasNewPrice(previous, activity)
   );
 }
 
 /**
  * Saves `activity` over the locked record `previous` and applies the effects on its sign-ups.
- * Returns `{ event, signerIds }`, where `event` is "published", "cancelled", "moved" or "edited".
+ * Returns `{ event, signerIds }`, where `event` is "published", "cancelled", "edited", or "moved" for a new
+ * time, meeting point or price.
  */
 export async function updateOccurrence(transaction, { previous, activity, emailSigners, now }) {
   assertNotEnded(activity, now);
@@ -32,7 +36,7 @@ export async function updateOccurrence(transaction, { previous, activity, emailS
   if (activity.status === 'cancelled') {
     return { event: 'cancelled', signerIds: await handleActivityCancelled(transaction, options) };
   }
-  const result = hasMoved(previous, activity)
+  const result = concernsSigners(previous, activity)
     ? { event: 'moved', signerIds: await handleActivityMoved(transaction, options) }
     : { event: 'edited', signerIds: [] };
   await promoteWaitlist(transaction, { activityId: activity.id, now });

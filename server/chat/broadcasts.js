@@ -1,5 +1,6 @@
 import { MAX_BROADCASTS_PER_HOUR, PIN_DURATION_MS } from '@bunkside/rules/chat.js';
-import { HOUR_MS } from '@bunkside/rules/time.js';
+import { formatCount } from '@bunkside/rules/text.js';
+import { HOUR_MS, MINUTE_MS } from '@bunkside/rules/time.js';
 import { queryRows } from '../database/queries.js';
 import { createRateLimitError } from '../http/errors.js';
 import { appendEvent } from './eventLog.js';
@@ -17,8 +18,10 @@ async function consumeBroadcastQuota(transaction, hostelId, now) {
     [hostelId],
   );
   if (recentBroadcasts.length >= MAX_BROADCASTS_PER_HOUR) {
-    const message = `Your hostel can send ${MAX_BROADCASTS_PER_HOUR} broadcasts an hour. Please try again later.`;
-    throw createRateLimitError(message, recentBroadcasts[0].sent_at - windowStart, 'broadcast_limit');
+    const retryAfterMs = recentBroadcasts[0].sent_at - windowStart;
+    const delay = formatCount(Math.ceil(retryAfterMs / MINUTE_MS), 'minute');
+    const message = `Your hostel can send ${MAX_BROADCASTS_PER_HOUR} broadcasts an hour. Please try again in ${delay}.`;
+    throw createRateLimitError(message, retryAfterMs, 'broadcast_limit');
   }
   await transaction.query('INSERT INTO broadcast_log (hostel_id, sent_at) VALUES ($1, $2)', [hostelId, now]);
 }

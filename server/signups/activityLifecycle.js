@@ -27,7 +27,7 @@ export async function handleActivityCancelled(transaction, { activityId, emailSi
   return getMembershipIds(signups);
 }
 
-/** Handles a new time or meeting point. Resolves with the signers' membership ids. */
+/** Handles a new time, meeting point or price. Resolves with the signers' membership ids. */
 export async function handleActivityMoved(transaction, { activityId, emailSigners }) {
   const signups = await findSigners(transaction, activityId);
   if (emailSigners) await enqueueSignupMail(transaction, 'activity_moved', signups);

@@ -18,7 +18,7 @@ const TEXTS_BY_KIND = {
   activity_moved: {
     subjectPrefix: 'Change of plan',
     message:
-      'The time or the meeting point has changed. You still have your seat, and these are the new details.',
+      'The time, the meeting point or the price has changed. You still have your seat, and these are the new details.',
   },
   activity_cancelled: {
     subjectPrefix: 'Cancelled',

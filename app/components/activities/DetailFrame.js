@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../constants/layout';
@@ -27,6 +27,12 @@ export default function DetailFrame({ activity, footer, children }) {
     windowHeight * (photos.length > 0 ? PHOTO_HEIGHT_RATIO : DRAWING_HEIGHT_RATIO),
   );
   const barHeight = insets.top + TOUCH_TARGET_SIZE + 2 * SPACING.md;
+
+  // The status badge is at the top, and the Cancel row at the bottom.
+  const scrollViewRef = useRef(null);
+  useEffect(() => {
+    if (activity.status === 'cancelled') scrollViewRef.current.scrollTo({ y: 0, animated: false });
+  }, [activity.status]);
 
   function handleScroll({ nativeEvent }) {
     setIsPhotoHidden(nativeEvent.contentOffset.y > photoHeight - RADIUS.panel - barHeight);
@@ -58,7 +64,7 @@ export default function DetailFrame({ activity, footer, children }) {
           </AppText>
         )}
       </Row>
-      <ScrollView style={styles.fill} scrollEventThrottle={16} onScroll={handleScroll}>
+      <ScrollView ref={scrollViewRef} style={styles.fill} scrollEventThrottle={16} onScroll={handleScroll}>
         <PhotoHeader key={photos.join()} title={title} photos={photos} height={photoHeight} />
         <Entrance style={styles.body}>{children}</Entrance>
       </ScrollView>

@@ -5,7 +5,8 @@ import { formatDate } from '@bunkside/rules/time.js';
 import { askChoice, confirmAction } from '../../services/confirm';
 
 const VERBS_BY_STATUS = { published: 'Publish', cancelled: 'Cancel' };
-const MOVE_FIELD_NAMES = ['startAt', 'endAt', 'meetingPoint'];
+const ANNOUNCED_FIELD_NAMES = ['startAt', 'endAt', 'meetingPoint', 'price', 'currency'];
+const CHAT_NOTICE_TEXT = 'A notice goes in the chat, but people added at the desk may not see it.';
 const DISMISS_LABEL = 'Go back';
 
 function describeSigners({ signupCount }) {
@@ -40,9 +41,9 @@ function confirmLowerCapacity(activity, capacity) {
 /** Returns how the signers are told, or null when there are none. Later dates may have their own signers. */
 function describeNotification(activity, scope) {
   if (scope === 'following')
-    return 'Anyone who signed up for these dates will be told in the chat. You can email them too.';
+    return `${CHAT_NOTICE_TEXT} You can also email those who signed up for these dates.`;
   if (activity.signupCount === 0) return null;
-  return `${describeSigners(activity)} They’ll be told in the chat. You can email them too.`;
+  return `${describeSigners(activity)} ${CHAT_NOTICE_TEXT} You can also email those who gave an address.`;
 }
 
 function askCancelOptions(activity, scope) {
@@ -64,7 +65,7 @@ function askCancelOptions(activity, scope) {
   });
 }
 
-async function askMoveOptions(activity, scope) {
+async function askAnnouncementOptions(activity, scope) {
   const notification = describeNotification(activity, scope);
   if (!notification) return { scope };
   return askChoice({
@@ -85,16 +86,16 @@ export async function askUpdateOptions(activity, changes, scope) {
   const needsCapacityWarning = 'capacity' in changes && isOverCapacity({ ...activity, ...changes });
   if (needsCapacityWarning && !(await confirmLowerCapacity(activity, changes.capacity))) return null;
 
-  const isMove = activity.status === 'published' && MOVE_FIELD_NAMES.some((name) => name in changes);
-  return isMove ? askMoveOptions(activity, scope) : { scope };
+  const isAnnounced =
+    activity.status === 'published' && ANNOUNCED_FIELD_NAMES.some((name) => name in changes);
+  return isAnnounced ? askAnnouncementOptions(activity, scope) : { scope };
 }
 
 function describeDeletion(activity, scope) {
-  if (scope === 'following')
-    return 'Their sign-up lists go too, and anyone who signed up is told in the chat.';
+  if (scope === 'following') return `Their sign-up lists go too. ${CHAT_NOTICE_TEXT}`;
   if (activity.signupCount === 0) return 'Nobody has signed up.';
   if (activity.status !== 'published') return 'Its sign-up list goes too.';
-  return `${describeSigners(activity)} They’ll be told in the chat. To email them, cancel it instead.`;
+  return `${describeSigners(activity)} ${CHAT_NOTICE_TEXT} To email them, cancel it instead.`;
 }
 
 export function confirmDeletion(activity, scope) {

@@ -63,7 +63,9 @@ describe('status changes', () => {
     const { staff } = await createBoardFixture(server);
     const draft = await addActivity(staff, { status: 'draft', startAt: '2027-07-01T20:00' });
     const response = await putActivity(staff, draft, { status: 'published' });
-    assert.deepEqual(response.body.fields, { startAt: 'That time has already passed' });
+    assert.deepEqual(response.body.fields, {
+      startAt: 'That time has already passed on Thu 1 Jul. Check the date.',
+    });
   });
 });
 
@@ -101,6 +103,16 @@ describe('editing', () => {
     await guest.post(`/activities/${activity.id}/waitlist`);
     await putActivity(staff, activity, { capacity: 2 });
     assert.equal((await getBoard(guest))[0].signedUp, true);
+  });
+
+  test('a new price is announced to the signers', async () => {
+    const { staff, guest } = await createBoardFixture(server);
+    const activity = await addActivity(staff, { price: '8.50' });
+    await guest.post(`/activities/${activity.id}/signup`);
+    await putActivity(staff, activity, { price: '12' });
+    const [{ body, notice }] = await getNotices(guest);
+    assert.match(body, /Price: €12\.00\.$/);
+    assert.equal(notice.forYou, true);
   });
 
   test('a new currency gives the price its decimals', async () => {
