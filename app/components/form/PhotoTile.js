@@ -3,10 +3,24 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/layout';
 import { createThemedStyles } from '../../hooks/useTheme';
 import Badge from '../Badge';
-import IconButton from '../IconButton';
+import Icon from '../Icon';
 import Photo from '../Photo';
+import Touchable from '../Touchable';
 
-export const PHOTO_TILE_SIZE = 102;
+/** Three tiles fit a row at every width. */
+export const PHOTO_TILE_SHAPE = { width: '31%', aspectRatio: 1 };
+
+/** A full-size touch target whose disc is small enough to leave the photo visible. */
+function TileButton({ icon, label, style, onPress }) {
+  const styles = useStyles();
+  return (
+    <Touchable aria-label={label} style={[styles.button, style]} onPress={onPress}>
+      <View style={styles.disc}>
+        <Icon name={icon} size={18} color="onPhoto" />
+      </View>
+    </Touchable>
+  );
+}
 
 /** One item of usePhotoUploads. `position` starts at 1. */
 export default function PhotoTile({ photo, position, isCover, onRemove, onRetry, onMoveEarlier }) {
@@ -33,40 +47,36 @@ export default function PhotoTile({ photo, position, isCover, onRemove, onRetry,
           <View style={[styles.progress, { width: `${percent}%` }]} />
         </View>
       )}
-      <IconButton
+      <TileButton
         icon="close"
         label={`Remove photo ${position}`}
-        variant="photo"
         style={styles.topRight}
         onPress={onRemove}
       />
       {photo.canRetry && (
-        <IconButton
+        <TileButton
           icon="refresh"
           label={`Retry photo ${position}`}
-          variant="danger"
           style={styles.bottomLeft}
           onPress={onRetry}
         />
       )}
       {isUploaded && position > 1 && (
-        <IconButton
+        <TileButton
           icon="arrow-left"
           label={`Move photo ${position} earlier`}
-          variant="photo"
           style={styles.bottomLeft}
           onPress={onMoveEarlier}
         />
       )}
-      {isUploaded && isCover && <Badge label="Cover" style={styles.bottomLeft} />}
+      {isUploaded && isCover && <Badge label="Cover" style={[styles.bottomLeft, styles.coverBadge]} />}
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   tile: {
-    width: PHOTO_TILE_SIZE,
-    height: PHOTO_TILE_SIZE,
+    ...PHOTO_TILE_SHAPE,
     overflow: 'hidden',
     borderRadius: RADIUS.lg,
     backgroundColor: colors.mutedTint,
@@ -83,6 +93,16 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   progress: { height: '100%', backgroundColor: colors.primary },
-  topRight: { position: 'absolute', top: SPACING.xs, right: SPACING.xs },
-  bottomLeft: { position: 'absolute', bottom: SPACING.xs, left: SPACING.xs },
+  topRight: { position: 'absolute', top: 0, right: 0 },
+  bottomLeft: { position: 'absolute', bottom: 0, left: 0 },
+  coverBadge: { margin: SPACING.xs },
+  button: { padding: SPACING.sm, borderRadius: RADIUS.full },
+  disc: {
+    width: 28,
+    height: 28,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.full,
+    backgroundColor: colors.photoOverlay,
+  },
 }));

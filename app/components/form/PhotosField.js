@@ -8,7 +8,7 @@ import PhotoSourceSheet from '../Modal/PhotoSourceSheet';
 import Row from '../Row';
 import Touchable from '../Touchable';
 import FieldFrame from './FieldFrame';
-import PhotoTile, { PHOTO_TILE_SIZE } from './PhotoTile';
+import PhotoTile, { PHOTO_TILE_SHAPE } from './PhotoTile';
 
 /** Photos with upload progress, retry and reordering. The value is a list of URLs, or one URL when `max` is 1. */
 export default function PhotosField({ form, name, label, hint, max }) {
@@ -52,8 +52,7 @@ export default function PhotosField({ form, name, label, hint, max }) {
 
 const useStyles = createThemedStyles((colors) => ({
   addTile: {
-    width: PHOTO_TILE_SIZE,
-    height: PHOTO_TILE_SIZE,
+    ...PHOTO_TILE_SHAPE,
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,
