@@ -1,17 +1,19 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
+import { interceptHistoryNavigation } from '../services/browser/history';
 
-/** Makes Android's back action call `onBack` instead of navigating, while the screen is focused. */
+/** Makes Android's back action and the browser's Back call `onBack` instead of navigating, while focused. */
 export function useBackButton(onBack) {
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android') return undefined;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onBack();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [onBack]),
-  );
+  const isFocused = useIsFocused();
+  const handleBack = useEffectEvent(onBack);
+  useEffect(() => {
+    if (!isFocused) return undefined;
+    if (Platform.OS !== 'android') return interceptHistoryNavigation(() => handleBack());
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      handleBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isFocused]);
 }

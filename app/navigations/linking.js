@@ -12,12 +12,14 @@ const PATH_CONFIG = { path: 'app', screens: { Home: { screens: TAB_PATHS }, ...S
 // The last link that was opened while signed out and needs a session.
 let deferredRoute = null;
 
-/** Returns the stack that shows `route` over the root screen, or undefined if `kind` may not open it. */
+/** Returns the stack that shows `route` over its parent and the root, or undefined if `kind` may not open it. */
 function buildLinkedState(route, kind) {
-  const { kinds = MEMBER_KINDS, tab } = STACK_ROUTES.find(({ name }) => name === route.name) ?? {};
+  const { kinds = MEMBER_KINDS, tab, parent } = STACK_ROUTES.find(({ name }) => name === route.name) ?? {};
   if (!kinds.includes(kind)) return undefined;
   const rootRoute = { name: ROOT_ROUTE_NAMES[kind], ...(tab && { state: { routes: [{ name: tab }] } }) };
-  return route.name === rootRoute.name ? { routes: [route] } : { index: 1, routes: [rootRoute, route] };
+  if (route.name === rootRoute.name) return { routes: [route] };
+  const routes = [rootRoute, parent && { name: parent, params: route.params }, route].filter(Boolean);
+  return { index: routes.length - 1, routes };
 }
 
 /** Maps /app/<path> and bunkside://app/<path> to the screens of the session `kind`. */

@@ -6,13 +6,19 @@ import { useJoinKey } from '../hooks/useJoinKey';
 import { useSession } from '../hooks/useSession';
 import { clearJoinKey } from '../services/joinLink';
 
+// In a browser, a join link opened over this screen resets the stack to a new GuestJoin, which needs the key.
+function clearJoinKeyOnLeave({ data: { action } }) {
+  const isReplacedByJoin = action.payload?.routes?.some(({ name }) => name === 'GuestJoin');
+  if (!isReplacedByJoin) clearJoinKey();
+}
+
 export default function GuestJoinScreen({ navigation }) {
   const { kind, hasOpenSession } = useSession();
   const [initialKind] = useState(kind);
   const joinKey = useJoinKey();
   const shouldClose = hasOpenSession && !joinKey;
 
-  useEffect(() => navigation.addListener('beforeRemove', clearJoinKey), [navigation]);
+  useEffect(() => navigation.addListener('beforeRemove', clearJoinKeyOnLeave), [navigation]);
   useFocusEffect(
     useCallback(() => {
       // When the session kind changes, AppStack removes this screen itself.

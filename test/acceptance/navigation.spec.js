@@ -1,5 +1,6 @@
 import { expect, getButton, getField, openTab, test } from '../support/browserTest.js';
-import { createHostel } from '../support/factories.js';
+import { createActivity, createHostel } from '../support/factories.js';
+import { getJoinPath } from '../support/joinSteps.js';
 
 /** Presses the browser's Back button. `page.goBack` would wait for a navigation that the app may cancel. */
 async function pressBrowserBack(page) {
@@ -60,5 +61,52 @@ for (const path of ['chat%', '%E0%A4%A', 'info?from=100%', 'info.', 'no/such.scr
     const page = await openApp((await createHostel(server)).owner, path);
 
     await expect(page.getByRole('tab', { name: 'Info' })).toHaveAttribute('aria-selected', 'true');
+  });
+}
+
+test('a join link works in a tab that already shows Join', async ({ server, openApp }) => {
+  const hostel = await createHostel(server);
+  const page = await openApp(null);
+  await getButton(page, "I'm a guest").click();
+  await expect(page).toHaveURL(/join$/);
+
+  await page.goto(`${server.url}/app/${getJoinPath(hostel)}`);
+
+  await expect(page.getByText(`Welcome to ${hostel.name}`)).toBeVisible();
+});
+
+test('Sign-ups opened by its address goes back to its activity', async ({ server, openApp }) => {
+  const hostel = await createHostel(server);
+  const activity = await createActivity(server, hostel);
+  const page = await openApp(hostel.owner, `activities/${activity.id}/signups`);
+  await expect(getButton(page, 'Add entry').first()).toBeVisible();
+
+  await getButton(page, 'Back').click();
+
+  await expect(page).toHaveURL(new RegExp(`${activity.id}$`));
+});
+
+test('Enter keeps the focus in a text field', async ({ server, openApp }) => {
+  const page = await openApp((await createHostel(server)).owner, 'activity-editor');
+
+  await getField(page, 'Title').press('Enter');
+  await page.keyboard.type('Quiz', { delay: 50 });
+
+  await expect(getField(page, 'Title')).toHaveValue('Quiz');
+});
+
+const CLOSE_ACTIONS = { Escape: (page) => page.keyboard.press('Escape'), Back: pressBrowserBack };
+
+for (const [actionName, closeCard] of Object.entries(CLOSE_ACTIONS)) {
+  test(`a pin’s card takes the focus, and ${actionName} closes it`, async ({ server, openApp }) => {
+    const page = await openApp((await createHostel(server)).owner);
+    await openTab(page, 'Map');
+    await getButton(page, /, Your hostel$/).press('Enter');
+    await expect(getButton(page, 'Close')).toBeFocused();
+
+    await closeCard(page);
+
+    await expect(getButton(page, 'Close')).toBeHidden();
+    await expect(page).toHaveURL(/map$/);
   });
 }

@@ -1,9 +1,12 @@
 import { useState } from 'react';
-import { TextInput } from 'react-native';
+import { Platform, TextInput } from 'react-native';
 import { SPACING } from '../../constants/layout';
 import { FONT_FAMILIES } from '../../constants/typography';
 import { createThemedStyles, useTheme } from '../../hooks/useTheme';
 import InputBox from './InputBox';
+
+// react-native-web blurs on Enter, which loses a keyboard user's position. Phones close their keyboard that way.
+const BLUR_ON_SUBMIT = Platform.select({ web: false });
 
 /** A styled TextInput that is not bound to a form. `label` is its accessible name. */
 export default function Input({ label, icon, trailing, isInvalid, onBlur, ...inputProps }) {
@@ -15,6 +18,7 @@ export default function Input({ label, icon, trailing, isInvalid, onBlur, ...inp
       <TextInput
         aria-label={label}
         aria-invalid={isInvalid}
+        blurOnSubmit={BLUR_ON_SUBMIT}
         keyboardAppearance={scheme}
         maxFontSizeMultiplier={2}
         placeholderTextColor={colors.muted}

@@ -10,6 +10,7 @@ const FILTER_STYLES = {
 };
 
 export default function PlaceFilterChips({ pins, selectedFilter, onSelect, style }) {
+  if (pins.length === 0) return null;
   return (
     <ChipRow style={style}>
       {Object.entries(FILTER_STYLES).map(([filter, { pluralLabel, icon, isHiddenWhenEmpty }]) => {

@@ -19,6 +19,7 @@ export const HOSTEL_ROUTES = [
   {
     name: 'HostelDetails',
     path: 'hostel/details',
+    parent: 'HostelEditor',
     title: 'Name and address',
     kinds: STAFF_KINDS,
     component: createLazyComponent(() => import('../../screens/HostelDetailsScreen')),
@@ -26,6 +27,7 @@ export const HOSTEL_ROUTES = [
   {
     name: 'HostelContacts',
     path: 'hostel/contacts',
+    parent: 'HostelEditor',
     title: 'Contacts',
     kinds: STAFF_KINDS,
     component: createLazyComponent(() => import('../../screens/HostelContactsScreen')),
@@ -33,6 +35,7 @@ export const HOSTEL_ROUTES = [
   {
     name: 'HostelLinks',
     path: 'hostel/links',
+    parent: 'HostelEditor',
     title: 'Reservations and reviews',
     kinds: STAFF_KINDS,
     component: createLazyComponent(() => import('../../screens/HostelLinksScreen')),
@@ -40,6 +43,7 @@ export const HOSTEL_ROUTES = [
   {
     name: 'HostelGuide',
     path: 'hostel/guide',
+    parent: 'HostelEditor',
     title: 'House guide',
     kinds: STAFF_KINDS,
     component: createLazyComponent(() => import('../../screens/HostelGuideScreen')),

@@ -7,8 +7,8 @@ import { SIGNUP_ROUTES } from './signupRoutes';
 import { STAFF_ROUTES } from './staffRoutes';
 
 /**
- * Stack screens, as `{ name, path, title, tab?, kinds, component }`. `kinds` lists the session kinds that may
- * open one. `tab` is the tab under it after a link or a reload, and defaults to Info.
+ * Stack screens, as `{ name, path, title, tab?, parent?, kinds, component }`. `kinds` lists the session kinds
+ * that may open one. After a link or a reload it opens over the screen `parent` and the tab `tab`, or else Info.
  */
 export const STACK_ROUTES = [
   ...ACCESS_ROUTES,

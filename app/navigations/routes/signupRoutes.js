@@ -5,6 +5,7 @@ export const SIGNUP_ROUTES = [
   {
     name: 'Signups',
     path: 'activities/:activityId/signups',
+    parent: 'ActivityDetail',
     title: 'Sign-ups',
     tab: 'Activities',
     kinds: STAFF_KINDS,

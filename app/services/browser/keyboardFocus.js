@@ -1,3 +1,5 @@
-// Phones have no document whose focus needs restoring.
+// Phones have no document whose focus needs moving.
 
 export function captureKeyboardFocus() {}
+
+export function moveKeyboardFocus() {}

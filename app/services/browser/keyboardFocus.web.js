@@ -3,3 +3,7 @@ export function captureKeyboardFocus() {
   const button = document.querySelector('button:focus-visible');
   return () => button?.focus();
 }
+
+export function moveKeyboardFocus(element) {
+  element.focus({ preventScroll: true });
+}
