@@ -57,6 +57,7 @@ const TAB_SCREENS = [
     requestPath: '/messages',
     getMountIndicator: (page) => getButton(page, 'Who’s here'),
     getContent: (page) => getVisibleText(page, 'Anyone up for dinner?'),
+    getOfflineIndicator: (page) => getVisibleText(page, 'You can send once you’re back online.'),
     emptyText: 'No messages yet',
   },
   {
@@ -291,6 +292,7 @@ const ACTIVITY_SCREENS = [
     path: 'activities/:activityId/signups',
     requestPath: '/signups',
     getContent: (page) => getButton(page, /^Kenji/),
+    getOfflineIndicator: (page) => page.getByRole('button', { name: 'Refunded', disabled: true }),
     emptyText: 'No sign-ups yet',
     async createEmptyParameters(server, hostel) {
       const activity = await createActivity(server, hostel);
@@ -305,6 +307,7 @@ const ACTIVITY_SCREENS = [
     path: 'refunds',
     requestPath: '/refunds',
     getContent: (page) => getButton(page, 'Refunded'),
+    getOfflineIndicator: (page) => page.getByRole('button', { name: 'Refunded', disabled: true }),
     emptyText: 'All settled',
   },
 ];
@@ -400,6 +403,7 @@ const PEOPLE_SCREENS = [
  * - `path` is under /app/. A `:name` in any path is a parameter of the fixture or of `createParameters`.
  * - `buttonName` is the button that opens the sheet or filter.
  * - `getContent` locates an element that exists only once the data has loaded.
+ * - `getOfflineIndicator` locates an element that the offline state must show besides the banner.
  * - `requestPath` adds loading, error and offline-uncached. `fallbackRequestPath` is a second source of the data.
  * - `getMountIndicator` tells the screen's own skeleton from that of its script download, where they differ.
  * - `emptyText` adds empty. `createEmptyParameters` creates the parent record of an empty list.

@@ -109,6 +109,7 @@ function defineOfflineTest(screen, role) {
 
     await disconnectDevice(page);
 
+    if (screen.getOfflineIndicator) await expect(screen.getOfflineIndicator(page)).toBeVisible();
     await captureState(`${screen.name}-${role}-offline`, getOfflineBanner(page));
     await expect(screen.getContent(page)).toBeVisible();
   });
