@@ -67,6 +67,21 @@ test('check 11: offline, the cached board shows with a banner and sign-up is dis
   await expectCachedBoardWithoutSignup(page);
 });
 
+test('a late answer does not clear the offline banner', async ({ server, openApp }) => {
+  const page = await openApp((await createHostel(server)).owner, 'profile');
+  const pendingRoute = new Promise((resolve) => page.route('**/blocked-words', resolve, { times: 1 }));
+  await getButton(page, /^Blocked words/).click();
+  const route = await pendingRoute;
+  const response = await route.fetch();
+  await page.context().setOffline(true);
+  await expect(getOfflineBanner(page).last()).toBeVisible();
+
+  await route.fulfill({ response });
+
+  await expect(page.getByText('No blocked words')).toBeVisible();
+  expect(await getOfflineBanner(page).count()).toBeGreaterThan(0);
+});
+
 test('places and chat open offline although their tabs were never opened', async ({ server, openApp }) => {
   const hostel = await createHostel(server);
   await hostel.owner.post('/places', { name: 'City Museum', category: 'museum', lat: 38.711, lng: -9.14 });

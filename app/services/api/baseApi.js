@@ -1,6 +1,6 @@
 import { ALL_TOPICS } from '@bunkside/rules/topics.js';
 import { createApi } from '@reduxjs/toolkit/query/react';
-import { setOffline } from '../../store/networkSlice';
+import { trackRequest } from '../../store/checkConnection';
 import { applyAccessError } from '../../store/sessionSlice';
 import { sendRequest } from '../httpClient';
 
@@ -9,11 +9,8 @@ async function runQuery(request, { dispatch, getState }) {
   const config = typeof request === 'string' ? { url: request } : request;
   const { token } = getState().session;
   try {
-    const data = await sendRequest({ ...config, token });
-    dispatch(setOffline(false));
-    return { data };
+    return { data: await dispatch(trackRequest(() => sendRequest({ ...config, token }))) };
   } catch (error) {
-    dispatch(setOffline(error.code === 'offline'));
     dispatch(applyAccessError({ code: error.code, token }));
     return { error };
   }
