@@ -28,7 +28,7 @@ export default function DownloadFallback(skeletonProps) {
   if (!isSlow) return <Skeleton {...skeletonProps} />;
   return (
     <EmptyState
-      icon="wifi-off"
+      icon={isOffline ? 'wifi-off' : 'timer-sand'}
       tone="warning"
       title={isOffline ? 'No connection' : 'Still loading'}
       message="This will open once it has downloaded."

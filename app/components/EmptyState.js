@@ -1,15 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../constants/layout';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import AppText from './AppText';
 import Button from './Button';
 import IconDisc from './IconDisc';
 
 /** `action` holds the props of its one Button. */
 export default function EmptyState({ icon, tone, title, message, action }) {
+  const isShortWindow = useIsShortWindow();
   return (
-    <View style={styles.container}>
-      <IconDisc icon={icon} tone={tone} size={96} />
-      <AppText role="heading" aria-level={2} variant="title" centered style={styles.spaced}>
+    <View style={[styles.container, isShortWindow && styles.compactContainer]}>
+      <IconDisc icon={icon} tone={tone} size={isShortWindow ? 56 : 96} />
+      <AppText role="heading" aria-level={2} variant="title" centered style={!isShortWindow && styles.spaced}>
         {title}
       </AppText>
       {Boolean(message) && (
@@ -17,7 +19,7 @@ export default function EmptyState({ icon, tone, title, message, action }) {
           {message}
         </AppText>
       )}
-      {action && <Button style={styles.spaced} {...action} />}
+      {action && <Button compact={isShortWindow} style={styles.spaced} {...action} />}
     </View>
   );
 }
@@ -31,5 +33,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xxl,
     paddingVertical: 40,
   },
+  compactContainer: { paddingVertical: SPACING.md },
   spaced: { minWidth: 160, marginTop: SPACING.md },
 });

@@ -17,6 +17,8 @@
         margin: 0;
       }
       body {
+        /* React Navigation sets a height in pixels, which goes stale once the crash screen replaces it. */
+        height: 100% !important;
         overflow: hidden;
         overscroll-behavior: none;
         background: #f8f9fa;

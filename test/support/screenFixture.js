@@ -1,5 +1,4 @@
-import { insertMessage } from './chatSteps.js';
-import { createAccount, createActivity, createGuest, createHostel } from './factories.js';
+import { createAccount, createActivity, createGuest, createHostel, insertMessage } from './factories.js';
 import { addPlaces, CITY_MUSEUM } from './places.js';
 
 const VIEWER_FACTORIES_BY_ROLE = {

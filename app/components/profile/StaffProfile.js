@@ -52,7 +52,9 @@ export default function StaffProfile({ me }) {
             leading={<CountedIcon icon="flag-outline" count={reportCount} />}
             title="Reports"
             subtitle={
-              reportCount > 0 ? `${formatCount(reportCount, 'report')} to look at` : 'Nothing to look at'
+              reportCount > 0
+                ? `${formatCount(reportCount, 'report')} to look at`
+                : 'What guests have flagged'
             }
             onPress={() => navigation.navigate('Reports')}
           />
