@@ -1,6 +1,7 @@
 // Amounts are decimal strings with the currency's ISO 4217 number of decimals.
 import currencyCodes from 'currency-codes';
 import Decimal from 'decimal.js';
+import { isCurrencyName } from './currencyNames.js';
 import { createEnumField, createField } from './fields.js';
 
 const MAX_INTEGER_DIGITS = 10;
@@ -16,6 +17,11 @@ export function normalizeAmount(amount, currency) {
 
 export function sumAmounts(amounts, currency) {
   return normalizeAmount(Decimal.sum(0, ...amounts), currency);
+}
+
+/** Returns `total` minus `amount`, or zero when `amount` is larger. */
+export function getRemainingAmount(total, amount, currency) {
+  return normalizeAmount(Decimal.max(0, Decimal.sub(total, amount)), currency);
 }
 
 export function isZeroAmount(amount) {
@@ -58,10 +64,21 @@ function removeCurrencyLabel(text, currency) {
   return text;
 }
 
+/** Removes a name of `currency` that follows the last digit, as in "10 euros". */
+function removeCurrencyName(text, currency) {
+  const match = /^(.*\d)(\D+)$/.exec(text);
+  if (!match) return text;
+  const [, numberText, suffix] = match;
+  return isCurrencyName(suffix, currency) ? numberText : text;
+}
+
 /** Parses a typed amount. Returns `{ amount }`, or `{ error }` with a message for the user. */
 export function parseAmount(input, currency) {
   const decimalCount = DECIMAL_COUNTS.get(currency);
-  const typedText = removeCurrencyLabel(String(input).normalize('NFKC').toUpperCase().trim(), currency);
+  const normalizedInput = String(input).normalize('NFKC').toUpperCase().trim();
+  if (normalizedInput === 'FREE') return { amount: normalizeAmount(0, currency) };
+
+  const typedText = removeCurrencyLabel(removeCurrencyName(normalizedInput, currency), currency);
   if (typedText.startsWith('-')) return { error: 'The amount can’t be negative' };
 
   const match = /^(?=.*\d)(\d*)(?:[.,](\d*))?$/.exec(removeGrouping(typedText, decimalCount));
