@@ -6,7 +6,7 @@ import {
   createSchema,
   createTextField,
 } from './fields.js';
-import { createAmountField, isZeroAmount, sumAmounts } from './money.js';
+import { createAmountField, getRemainingAmount, isZeroAmount, sumAmounts } from './money.js';
 
 const REFUND_STATUSES = ['due', 'refunded', 'kept'];
 
@@ -53,6 +53,15 @@ export function applySignupChanges(signup, changes, price) {
 
 export function hasPayment(signup) {
   return signup.paid && !isZeroAmount(signup.amountPaid);
+}
+
+/** Returns true for a payment below `price`. A paid amount of 0 is a complimentary seat, which owes nothing. */
+export function isPartlyPaid(signup, { price, currency }) {
+  return hasPayment(signup) && !isZeroAmount(getRemainingAmount(price, signup.amountPaid, currency));
+}
+
+export function isFullyPaid(signup, activity) {
+  return signup.paid && !isPartlyPaid(signup, activity);
 }
 
 export function sumPayments(signups, currency) {

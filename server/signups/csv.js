@@ -1,4 +1,5 @@
 import { FORMER_GUEST_NAME } from '@bunkside/rules/displayName.js';
+import { isPartlyPaid } from '@bunkside/rules/signups.js';
 import { getDatePart, getTimePart } from '@bunkside/rules/time.js';
 import { stringify } from 'csv-stringify/sync';
 
@@ -34,6 +35,7 @@ function getSignerCells({ name, email, note }) {
 /** A cancelled activity's payments are in its refund rows, so "Not paid" would be wrong there. */
 function getSignupStatusLabel(signup, activity) {
   if (activity.status === 'cancelled') return 'Cancelled';
+  if (isPartlyPaid(signup, activity)) return 'Part paid';
   return signup.paid ? 'Paid' : 'Not paid';
 }
 

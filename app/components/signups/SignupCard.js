@@ -66,7 +66,7 @@ function SignupCard({ signup, activity, now, onEdit }) {
       <SignupDetails signup={signup} now={now} />
       {/* The key keeps a request in flight from blocking the next row that recycles this cell. */}
       {activity.status !== 'cancelled' && (
-        <SignupControls key={signup.id} signup={signup} currency={activity.currency} />
+        <SignupControls key={signup.id} signup={signup} activity={activity} />
       )}
     </Card>
   );

@@ -1,15 +1,16 @@
 import { formatMoney } from '@bunkside/rules/money.js';
-import { hasPayment } from '@bunkside/rules/signups.js';
+import { hasPayment, isFullyPaid, isPartlyPaid } from '@bunkside/rules/signups.js';
+import { View } from 'react-native';
 import { SPACING } from '../../constants/layout';
 import { useAction } from '../../hooks/useAction';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { signupApi } from '../../services/api/signupApi';
-import { confirmAction } from '../../services/confirm';
+import { askChoice, confirmAction } from '../../services/confirm';
 import Chip from '../Chip';
 import Toggle from '../form/Toggle';
 import Row from '../Row';
-import { getSignerName } from './signupTexts';
+import { formatAmountOwed, getSignerName } from './signupTexts';
 
 function confirmUnpaid(signup, currency) {
   return confirmAction({
@@ -20,19 +21,44 @@ function confirmUnpaid(signup, currency) {
   });
 }
 
-/** The arrived tick and the paid toggle of one row. */
-export default function SignupControls({ signup, currency }) {
+function describePayment(signup, activity) {
+  if (!signup.paid) return 'Not paid';
+  const amountText = formatMoney(signup.amountPaid, activity.currency);
+  const priceText = formatMoney(activity.price, activity.currency);
+  return isPartlyPaid(signup, activity) ? `${amountText} of ${priceText}` : `Paid ${amountText}`;
+}
+
+/** Resolves with the changes to save, or with null on dismissal. */
+function askAboutPartialPayment(signup, activity) {
+  return askChoice({
+    title: `${getSignerName(signup)} still owes ${formatAmountOwed(signup, activity)}`,
+    message: `They’ve paid ${describePayment(signup, activity)}.`,
+    choices: [
+      { label: 'They paid the rest', value: { paid: true, amountPaid: activity.price }, variant: 'primary' },
+      { label: 'Mark as not paid', value: { paid: false }, variant: 'danger' },
+    ],
+  });
+}
+
+/** The arrived tick and the paid toggle of one row. The toggle is on once nothing is owed. */
+export default function SignupControls({ signup, activity }) {
   const styles = useStyles();
   const isOffline = useIsOffline();
   const [updateSignup] = signupApi.useUpdateSignupMutation();
-  const { id, activityId, arrived, paid, amountPaid } = signup;
+  const { id, activityId, arrived, paid } = signup;
   const name = getSignerName(signup);
+  const paymentLabel = describePayment(signup, activity);
+  const hasPartialPayment = isPartlyPaid(signup, activity);
 
   const saveChanges = (changes) => updateSignup({ id, activityId, changes }).unwrap();
   const [toggleArrived] = useAction(() => saveChanges({ arrived: !arrived }));
   const [togglePaid] = useAction(async () => {
-    if (hasPayment(signup) && !(await confirmUnpaid(signup, currency))) return;
+    if (hasPayment(signup) && !(await confirmUnpaid(signup, activity.currency))) return;
     await saveChanges({ paid: !paid });
+  });
+  const [resolvePartialPayment] = useAction(async () => {
+    const changes = await askAboutPartialPayment(signup, activity);
+    if (changes) await saveChanges(changes);
   });
 
   return (
@@ -46,23 +72,28 @@ export default function SignupControls({ signup, currency }) {
         disabled={isOffline}
         onPress={toggleArrived}
       />
-      <Toggle
-        label={paid ? `Paid ${formatMoney(amountPaid, currency)}` : 'Not paid'}
-        accessibleLabel={`Paid: ${name}`}
-        value={paid}
-        disabled={isOffline}
-        onChange={togglePaid}
-      />
+      <View style={styles.payment}>
+        <Toggle
+          label={paymentLabel}
+          accessibleLabel={hasPartialPayment ? `Paid: ${name}, ${paymentLabel}` : `Paid: ${name}`}
+          value={isFullyPaid(signup, activity)}
+          disabled={isOffline}
+          onChange={hasPartialPayment ? resolvePartialPayment : togglePaid}
+        />
+      </View>
     </Row>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   controls: {
-    justifyContent: 'space-between',
+    // Fits a payment label of two lines.
+    minHeight: 57,
     marginHorizontal: SPACING.lg,
-    paddingVertical: 6,
+    paddingVertical: SPACING.xs,
     borderTopWidth: 1,
     borderTopColor: colors.divider,
   },
+  // A fixed flexBasis keeps a longer label from wrapping the row, which would move the toggle after a tap.
+  payment: { flexGrow: 1, flexBasis: 128, alignItems: 'flex-end' },
 }));

@@ -1,5 +1,5 @@
 import { FORMER_GUEST_NAME } from '@bunkside/rules/displayName.js';
-import { formatMoney } from '@bunkside/rules/money.js';
+import { formatMoney, getRemainingAmount } from '@bunkside/rules/money.js';
 import { sumDueRefundsByCurrency } from '@bunkside/rules/signups.js';
 import { formatCount } from '@bunkside/rules/text.js';
 
@@ -13,9 +13,31 @@ export function describeOverbooking({ signupCount, capacity }) {
   return `One more makes ${signupCount + 1} people for ${formatCount(capacity, 'seat')}.`;
 }
 
-/** Returns "€17.00 + £5.00", or an empty string when none of `refunds` is due. */
+/** Returns the `title` and `message` of a warning about a sign-up, or a waiting list entry with `isWaiting`. */
+export function describeDuplicate(duplicate) {
+  const name = getSignerName(duplicate);
+  return {
+    title: duplicate.isWaiting ? `${name} is on the waiting list` : `${name} already has a seat`,
+    message: [duplicate.email ?? 'No email', duplicate.note].filter(Boolean).join(' · '),
+  };
+}
+
+export function formatAmountOwed(signup, { price, currency }) {
+  return formatMoney(getRemainingAmount(price, signup.amountPaid, currency), currency);
+}
+
+/** Returns "€17.00 + £5.00" for `{ amount, currency }` totals, or an empty string for none. */
+export function formatTotals(totals) {
+  return totals.map(({ amount, currency }) => formatMoney(amount, currency)).join(' + ');
+}
+
+/** Returns the paragraph that opens a check-out or removal question, or an empty string if nothing is owed. */
+export function formatRefundParagraph(refundTotals) {
+  if (refundTotals.length === 0) return '';
+  return `Give back ${formatTotals(refundTotals)}, which they paid for activities they won’t attend.\n\n`;
+}
+
+/** Returns an empty string when none of `refunds` is due. */
 export function formatDueTotals(refunds) {
-  return sumDueRefundsByCurrency(refunds)
-    .map(({ amount, currency }) => formatMoney(amount, currency))
-    .join(' + ');
+  return formatTotals(sumDueRefundsByCurrency(refunds));
 }
