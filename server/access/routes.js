@@ -15,6 +15,7 @@ import {
   replaceJoinKey,
   setApprovalRequired,
 } from './accessSettings.js';
+import { loadCheckoutPreview } from './checkoutPreview.js';
 import { removeBar, listBars } from './deviceRestrictions.js';
 import { endStay } from './endStay.js';
 import { findHostelByJoinKey, searchHostels } from './hostelDirectory.js';
@@ -72,6 +73,10 @@ function registerStaffRoutes(server, { pool, clock }) {
       return reply.status(204).send();
     });
   }
+
+  server.get('/guests/:id/checkout-preview', allowAccess('staff'), async (request) =>
+    loadCheckoutPreview(pool, getActionArguments(request)),
+  );
 
   server.put('/guests/:id', allowAccess('staff'), async (request) => {
     const changes = parseChanges(departureDateSchema, request.body);

@@ -197,7 +197,10 @@ test('staff change a departure date', async () => {
 
 test('staff check a guest out', async () => {
   const route = `POST /guests/${GUEST.id}/checkout`;
-  const api = await renderDesk(GUEST, { [route]: null });
+  const api = await renderDesk(GUEST, {
+    [route]: null,
+    [`GET /guests/${GUEST.id}/checkout-preview`]: { refundTotals: [], approvalRequired: false },
+  });
   await pressButton(/Ana/);
 
   await pressButton('Check out');

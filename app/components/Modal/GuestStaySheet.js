@@ -3,6 +3,7 @@ import { formatDayAndTime, getDatePart } from '@bunkside/rules/time.js';
 import { StyleSheet, View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { useAppForm } from '../../hooks/useAppForm';
+import { useCheckOutGuest } from '../../hooks/useCheckOutGuest';
 import { useRemoveGuest } from '../../hooks/useRemoveGuest';
 import { deskApi } from '../../services/api/deskApi';
 import { confirmAction } from '../../services/confirm';
@@ -18,8 +19,8 @@ import FormSheet from './FormSheet';
 export default function GuestStaySheet({ guest, now, onClose }) {
   const { id, displayName } = guest;
   const [setGuestDeparture] = deskApi.useSetGuestDepartureMutation();
-  const [checkOutGuest] = deskApi.useCheckOutGuestMutation();
-  const [removeGuest] = useAction(useRemoveGuest());
+  const [checkOutGuest, isCheckingOut] = useAction(useCheckOutGuest());
+  const [removeGuest, isRemoving] = useAction(useRemoveGuest());
 
   const form = useAppForm({
     schema: departureDateSchema,
@@ -32,19 +33,6 @@ export default function GuestStaySheet({ guest, now, onClose }) {
       }
       onClose();
     },
-  });
-
-  const [confirmCheckout] = useAction(async () => {
-    const isConfirmed = await confirmAction({
-      title: `Check out ${displayName}?`,
-      message:
-        'Their stay ends now and their upcoming sign-ups are cancelled. ' +
-        'Anything they paid for those shows as a refund due in Activities. To come back, they need your approval.',
-      confirmLabel: 'Check out now',
-    });
-    if (!isConfirmed) return;
-    await checkOutGuest(id).unwrap();
-    showToast(`${displayName} is checked out`);
   });
 
   return (
@@ -63,11 +51,12 @@ export default function GuestStaySheet({ guest, now, onClose }) {
       </Row>
       <ButtonRow
         buttons={[
-          { label: 'Check out', icon: 'exit-run', onPress: confirmCheckout },
+          { label: 'Check out', icon: 'exit-run', busy: isCheckingOut, onPress: () => checkOutGuest(guest) },
           {
             label: 'Remove',
             icon: 'account-cancel-outline',
             variant: 'danger',
+            busy: isRemoving,
             onPress: () => removeGuest(guest),
           },
         ]}

@@ -11,6 +11,8 @@ export const deskApi = baseApi.injectEndpoints({
       approveGuest: buildGuestAction('approve'),
       checkOutGuest: buildGuestAction('checkout'),
       removeGuest: buildGuestAction('remove'),
+      // A mutation, so that an amount is never read from the cache.
+      loadCheckoutPreview: build.mutation({ query: (guestId) => `/guests/${guestId}/checkout-preview` }),
       setGuestDeparture: build.mutation({
         query: ({ guestId, ...data }) => ({ url: `/guests/${guestId}`, method: 'PUT', data }),
         invalidatesTags: ['guests'],

@@ -30,6 +30,10 @@ export const ACCESS_ROUTES = {
     allowed: STAFF,
     buildRequest: async ({ records }) => ({ params: [await records.createGuestId({ status: 'waiting' })] }),
   },
+  'GET /guests/:id/checkout-preview': {
+    allowed: STAFF,
+    buildRequest: async ({ records }) => ({ params: [await records.createGuestId()] }),
+  },
   'POST /guests/:id/checkout': {
     allowed: STAFF,
     buildRequest: async ({ records }) => ({ params: [await records.createGuestId()] }),
