@@ -119,7 +119,7 @@ test('money from a removed entry stays due until staff mark it refunded', async 
   await getButton(page, /^Ben/).click();
   await getButton(page, 'Remove entry').click();
   await getButton(page, 'We still owe it').click();
-  await expect(getGroup(page, 'Refunds due: €8.50')).toBeVisible();
+  await expect(getVisibleText(page, 'Refunds due: €8.50')).toBeVisible();
   await page.goto(`${server.url}/app/activities`);
   await getButton(page, 'Refunds due: €8.50').click();
   await getButton(page, 'Refunded').click();
