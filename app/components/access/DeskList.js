@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/layout';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useHostelNow } from '../../hooks/useHostelNow';
+import { useRetainedIds } from '../../hooks/useRetainedIds';
 import { deskApi } from '../../services/api/deskApi';
 import Chip from '../Chip';
 import ChipRow from '../ChipRow';
@@ -36,17 +37,31 @@ const EMPTY_STATES = {
   search: { icon: 'magnify', tone: 'muted', title: 'No matches', message: 'Try another name or email.' },
 };
 
-/** Waiting guests stay at the top, whichever filter is chosen. */
+/** Waiting guests stay at the top, whichever filter is chosen. Once admitted, they stay until a chip is pressed. */
 export default function DeskList({ guests, searchText }) {
   const now = useHostelNow();
   const bottomInset = useBottomInset();
   const barsQuery = deskApi.useGetBarsQuery();
   const [filter, setFilter] = useState('current');
   const [selectedGuestId, setSelectedGuestId] = useState(null);
+  const [waitingGuestIds, resetWaitingGuestIds] = useRetainedIds(
+    guests.filter(({ status }) => status === 'waiting').map(({ id }) => id),
+  );
 
-  const groups = groupDeskItems({ guests, bars: barsQuery.data ?? [], today: getDatePart(now), searchText });
+  const groups = groupDeskItems({
+    guests,
+    waitingGuestIds,
+    bars: barsQuery.data ?? [],
+    today: getDatePart(now),
+    searchText,
+  });
   const selectedGuest = guests.find(({ id }) => id === selectedGuestId);
   const emptyState = <EmptyState {...EMPTY_STATES[searchText ? 'search' : filter]} />;
+
+  function selectFilter(name) {
+    setFilter(name);
+    resetWaitingGuestIds();
+  }
 
   function renderItem({ item: { type, record } }) {
     return (
@@ -68,13 +83,13 @@ export default function DeskList({ guests, searchText }) {
             key={name}
             label={`${label} ${groups[name].length}`}
             selected={name === filter}
-            onPress={() => setFilter(name)}
+            onPress={() => selectFilter(name)}
           />
         ))}
       </ChipRow>
       <ResultList
         data={[...groups.waiting, ...groups[filter]]}
-        keyExtractor={(item) => item.record.id}
+        keyExtractor={(item) => `${item.type}:${item.record.id}`}
         getItemType={(item) => item.type}
         renderItem={renderItem}
         ListEmptyComponent={

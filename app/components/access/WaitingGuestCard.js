@@ -12,8 +12,10 @@ import ListRow from '../ListRow';
 import Row from '../Row';
 import { describeDeparture } from './deskItems';
 
+/** Keeps its height once `guest` is admitted, so that the next card's buttons do not move. */
 export default function WaitingGuestCard({ guest, now }) {
   const { id, displayName, email, departureDate, joinedAt } = guest;
+  const isAdmitted = guest.status === 'active';
   const styles = useStyles();
   const [approveGuest] = deskApi.useApproveGuestMutation();
   const [checkOutGuest] = deskApi.useCheckOutGuestMutation();
@@ -33,7 +35,7 @@ export default function WaitingGuestCard({ guest, now }) {
   });
 
   return (
-    <Card padded={false} style={styles.card}>
+    <Card padded={false} style={[styles.card, isAdmitted && styles.admittedCard]}>
       <ListRow
         leading={<Avatar id={id} name={displayName} photoUrl={guest.photoUrl} />}
         label={`Asked to join ${formatElapsedTime(Date.parse(now) - Date.parse(joinedAt))}`}
@@ -41,19 +43,23 @@ export default function WaitingGuestCard({ guest, now }) {
         subtitle={[describeDeparture(departureDate, getDatePart(now)), email].filter(Boolean).join(' · ')}
       />
       <Row style={styles.actions}>
+        {!isAdmitted && (
+          <Button
+            label="Decline"
+            aria-label={`Decline ${displayName}`}
+            variant="danger"
+            compact
+            onPress={declineGuest}
+          />
+        )}
         <Button
-          label="Decline"
-          aria-label={`Decline ${displayName}`}
-          variant="danger"
-          compact
-          onPress={declineGuest}
-        />
-        <Button
-          label="Let in"
-          aria-label={`Let in ${displayName}`}
+          label={isAdmitted ? 'They’re in' : 'Let in'}
+          aria-label={isAdmitted ? `They’re in: ${displayName}` : `Let in ${displayName}`}
           icon="check"
+          variant={isAdmitted ? 'secondary' : 'primary'}
           compact
           busy={isAdmitting}
+          disabled={isAdmitted}
           style={styles.mainAction}
           onPress={admitGuest}
         />
@@ -64,6 +70,7 @@ export default function WaitingGuestCard({ guest, now }) {
 
 const useStyles = createThemedStyles((colors) => ({
   card: { borderWidth: 1, borderColor: colors.primary },
+  admittedCard: { borderColor: colors.divider },
   actions: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
   mainAction: { flex: 1 },
 }));

@@ -18,12 +18,12 @@ function compareByDeparture(first, second) {
 }
 
 /** Returns the records that match `searchText`, as `{ type, record }` list items in four groups. */
-export function groupDeskItems({ guests, bars, today, searchText }) {
+export function groupDeskItems({ guests, waitingGuestIds, bars, today, searchText }) {
   const buildItems = (type, records) =>
     records
       .filter(({ displayName, email }) => matchesSearch(searchText, [displayName, email]))
       .map((record) => ({ type, record }));
-  const waitingGuests = guests.filter(({ status }) => status === 'waiting');
+  const waitingGuests = guests.filter(({ id }) => waitingGuestIds.has(id));
   const currentGuests = guests.filter(({ status }) => status === 'active').sort(compareByDeparture);
   const leavingGuests = currentGuests.filter(({ departureDate }) => departureDate === today);
   return {
