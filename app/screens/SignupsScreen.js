@@ -8,6 +8,7 @@ import SignupOptionsSheet from '../components/Modal/SignupOptionsSheet';
 import QueryState from '../components/QueryState';
 import Screen from '../components/Screen';
 import DeskActions from '../components/signups/DeskActions';
+import { getValuesFromSearch } from '../components/signups/listItems';
 import SignupFigures from '../components/signups/SignupFigures';
 import SignupList from '../components/signups/SignupList';
 import Skeleton from '../components/Skeleton';
@@ -22,6 +23,7 @@ export default function SignupsScreen({ route }) {
   const dispatch = useDispatch();
   const now = useHostelNow();
   const query = signupApi.useGetSignupsQuery(activityId);
+  const [searchText, setSearchText] = useState('');
   const [isAdding, setIsAdding] = useState(false);
   const [areOptionsOpen, setAreOptionsOpen] = useState(false);
   const [editedSignup, setEditedSignup] = useState(null);
@@ -49,8 +51,22 @@ export default function SignupsScreen({ route }) {
       <QueryState query={query} skeleton={<Skeleton style={styles.skeleton} />}>
         {({ activity, signups }) => (
           <>
-            <SignupList list={list} now={now} onEdit={setEditedSignup} />
-            {isAdding && <AddSignupSheet activity={activity} onClose={() => setIsAdding(false)} />}
+            <SignupList
+              list={list}
+              now={now}
+              query={searchText}
+              onQueryChange={setSearchText}
+              onEdit={setEditedSignup}
+            />
+            {isAdding && (
+              <AddSignupSheet
+                list={list}
+                initialValues={getValuesFromSearch(list, searchText)}
+                now={now}
+                onEdit={setEditedSignup}
+                onClose={() => setIsAdding(false)}
+              />
+            )}
             {areOptionsOpen && (
               <SignupOptionsSheet list={list} now={now} onClose={() => setAreOptionsOpen(false)} />
             )}

@@ -11,11 +11,11 @@ import { createConflictError } from './conflicts.js';
 import { findGuestSignup } from './guestSignup.js';
 import { grantSeats } from './promotion.js';
 
-/** Resolves with `{ membershipId, name, position }` for each waiting guest, first in line first. */
+/** Resolves with `{ membershipId, name, email, position }` for each waiting guest, first in line first. */
 export async function listWaitlist(database, activityId) {
   const rows = await queryRows(
     database,
-    `SELECT membership_id, display_name
+    `SELECT membership_id, display_name, email
        FROM waitlist_entries JOIN memberships ON memberships.id = membership_id
       WHERE activity_id = $1 ORDER BY waitlist_entries.id`,
     [activityId],
@@ -23,6 +23,7 @@ export async function listWaitlist(database, activityId) {
   return rows.map((row, index) => ({
     membershipId: row.membership_id,
     name: row.display_name,
+    email: row.email,
     position: index + 1,
   }));
 }

@@ -1,5 +1,6 @@
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import { getNextKeyProps } from '../form/returnKeyProps';
 import TextField from '../form/TextField';
 import Toggle from '../form/Toggle';
 import Row from '../Row';
@@ -34,6 +35,7 @@ export default function PaymentFields({ form, activity }) {
         hint={!paidField.value && Boolean(amountField.value) && 'Counts once Paid is on.'}
         style={styles.amount}
         onChangeText={handleAmountChange}
+        {...getNextKeyProps(form, 'note')}
       />
       <View style={styles.toggle}>
         <Toggle label="Paid" value={paidField.value} onChange={handlePaidChange} />

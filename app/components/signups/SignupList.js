@@ -2,10 +2,11 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/layout';
 import { useBottomInset } from '../../hooks/useBottomInset';
+import { useRetainedIds } from '../../hooks/useRetainedIds';
 import EmptyState from '../EmptyState';
 import ResultList from '../ResultList';
 import Section from '../Section';
-import { buildFilters, buildListItems, countRecords } from './listItems';
+import { buildFilters, buildListItems, countRecords, selectRetainedRecords } from './listItems';
 import RefundCard from './RefundCard';
 import SignupCard from './SignupCard';
 import SignupListHeader from './SignupListHeader';
@@ -14,7 +15,8 @@ import WaitlistCard from './WaitlistCard';
 function ListItem({ item, activity, now, onEdit }) {
   if (item.type === 'heading') return <Section title={item.title} />;
   if (item.type === 'refund') return <RefundCard refund={item.record} />;
-  if (item.type === 'waitlist') return <WaitlistCard entry={item.record} activity={activity} now={now} />;
+  if (item.type === 'waitlist')
+    return <WaitlistCard key={item.key} entry={item.record} activity={activity} now={now} />;
   return <SignupCard signup={item.record} activity={activity} now={now} onEdit={onEdit} />;
 }
 
@@ -34,17 +36,28 @@ function EmptyList({ hasRecords, filter }) {
   );
 }
 
-export default function SignupList({ list, now, onEdit }) {
+/** A row that stops matching the filter stays until a filter chip is pressed. */
+export default function SignupList({ list, now, query, onQueryChange, onEdit }) {
   const bottomInset = useBottomInset();
-  const [query, setQuery] = useState('');
   const [filterLabel, setFilterLabel] = useState(null);
   const filters = buildFilters(list);
   const filter = filters.find(({ label }) => label === filterLabel) ?? filters[0];
   const hasRecords = countRecords(list) > 0;
+  const [signupIds, resetSignupIds] = useRetainedIds(filter.signups.map(({ id }) => id));
+  const [waitingGuestIds, resetWaitingGuestIds] = useRetainedIds(
+    filter.waitlist.map(({ membershipId }) => membershipId),
+  );
+  const records = { ...selectRetainedRecords(list, { signupIds, waitingGuestIds }), refunds: filter.refunds };
+
+  function selectFilter(label) {
+    setFilterLabel(label);
+    resetSignupIds();
+    resetWaitingGuestIds();
+  }
 
   return (
     <ResultList
-      data={buildListItems(list.activity, filter, query)}
+      data={buildListItems(list.activity, records, query)}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
       contentContainerStyle={{ paddingBottom: bottomInset + SPACING.lg }}
@@ -55,8 +68,8 @@ export default function SignupList({ list, now, onEdit }) {
             filters={filters}
             selectedFilter={filter}
             query={query}
-            onSelectFilter={setFilterLabel}
-            onQueryChange={setQuery}
+            onSelectFilter={selectFilter}
+            onQueryChange={onQueryChange}
           />
         )
       }

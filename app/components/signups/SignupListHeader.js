@@ -32,6 +32,9 @@ export default function SignupListHeader({
   onSelectFilter,
   onQueryChange,
 }) {
+  const visibleFilters = filters.filter(
+    (filter) => !filter.isHiddenWhenEmpty || countRecords(filter) > 0 || filter === selectedFilter,
+  );
   return (
     <View>
       <View style={styles.search}>
@@ -39,7 +42,7 @@ export default function SignupListHeader({
         <SearchInput label="Search sign-ups" value={query} onChangeText={onQueryChange} />
       </View>
       <ChipRow>
-        {filters.map((filter) => (
+        {visibleFilters.map((filter) => (
           <Chip
             key={filter.label}
             label={filter.label === 'All' ? filter.label : `${filter.label} ${countRecords(filter)}`}

@@ -1,44 +1,34 @@
-import { isFull, isOnBoard } from '@bunkside/rules/activityStates.js';
+import { isOnBoard } from '@bunkside/rules/activityStates.js';
+import { StyleSheet } from 'react-native';
 import { useAction } from '../../hooks/useAction';
+import { useGiveSeat } from '../../hooks/useGiveSeat';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { signupApi } from '../../services/api/signupApi';
-import { confirmAction } from '../../services/confirm';
 import Avatar from '../Avatar';
 import Button from '../Button';
 import Card from '../Card';
 import ListRow from '../ListRow';
-import { describeOverbooking } from './signupTexts';
 
-export default function WaitlistCard({ entry: { membershipId, name, position }, activity, now }) {
+export default function WaitlistCard({ entry, activity, now }) {
+  const { membershipId, name, position, isSeated = false } = entry;
   const isOffline = useIsOffline();
-  const [promoteGuest] = signupApi.usePromoteGuestMutation();
-
-  const [giveSeat, isSaving] = useAction(async () => {
-    const isConfirmed =
-      !isFull(activity) ||
-      (await confirmAction({
-        title: `Give ${name} a seat?`,
-        message: describeOverbooking(activity),
-        confirmLabel: 'Give a seat anyway',
-      }));
-    if (isConfirmed) await promoteGuest({ activityId: activity.id, membershipId }).unwrap();
-  });
+  const [giveSeat, isSaving] = useAction(useGiveSeat(activity));
 
   return (
-    <Card padded={false} role="group" aria-label={`${name}, waiting`}>
+    <Card padded={false} role="group" aria-label={`${name}, ${isSeated ? 'seated' : 'waiting'}`}>
       <ListRow
         leading={<Avatar id={membershipId} name={name} />}
         title={name}
-        subtitle={`Number ${position} in line`}
+        subtitle={isSeated ? 'Has a seat now' : `Number ${position} in line`}
         trailing={
           isOnBoard(activity, now) && (
             <Button
               compact
-              label="Give seat"
+              label={isSeated ? 'Seated' : 'Give seat'}
               variant="secondary"
               busy={isSaving}
-              disabled={isOffline}
-              onPress={giveSeat}
+              disabled={isOffline || isSeated}
+              style={styles.button}
+              onPress={() => giveSeat(entry)}
             />
           )
         }
@@ -46,3 +36,6 @@ export default function WaitlistCard({ entry: { membershipId, name, position }, 
     </Card>
   );
 }
+
+// One width for both labels, so that a long name wraps the same way and the row keeps its height.
+const styles = StyleSheet.create({ button: { minWidth: 100 } });

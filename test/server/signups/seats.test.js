@@ -144,7 +144,7 @@ describe('the waiting list', () => {
     const { path, firstGuest, secondGuest, getList } = await createFullActivity();
     await firstGuest.delete(`${path}/waitlist`);
     assert.deepEqual((await getList()).waitlist, [
-      { membershipId: secondGuest.id, name: 'Ana', position: 1 },
+      { membershipId: secondGuest.id, name: 'Ana', email: null, position: 1 },
     ]);
   });
 
