@@ -9,6 +9,11 @@ import { parseReservationUrl } from './reservationLink.js';
 
 export const MAX_CONTACTS_PER_TYPE = 5;
 export const MAX_GUIDE_SECTIONS = 20;
+export const MAX_LENGTHS_BY_LIST_NAME = {
+  phones: MAX_CONTACTS_PER_TYPE,
+  emails: MAX_CONTACTS_PER_TYPE,
+  guideSections: MAX_GUIDE_SECTIONS,
+};
 
 const TIMEZONE_PATTERN = /^[\w/+-]{1,64}$/;
 const WALL_TIME_PATTERN = /^([01]\d|2[0-3]):[0-5]\d$/;
@@ -52,6 +57,10 @@ export const hostelSchema = createSchema({
     invalidMessage: 'Enter a check-out time like 11:00',
   }),
   guideSections: createListField({ label: 'Sections', item: guideSectionSchema, max: MAX_GUIDE_SECTIONS }),
+});
+
+export const hostelUpdateOptionsSchema = createSchema({
+  listsVersion: createTextField({ label: 'Lists version', max: 64 }),
 });
 
 export const newHostelSchema = hostelSchema

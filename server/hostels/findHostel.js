@@ -1,6 +1,7 @@
 import { formatTimestamp } from '@bunkside/rules/zonedTime.js';
 import { queryRow } from '../database/queries.js';
 import { requireRecord } from '../http/errors.js';
+import { computeListsVersion } from './listsVersion.js';
 
 // The columns are listed so that the password hash and the QR key cannot reach a response.
 const SELECT_HOSTEL = {
@@ -26,6 +27,7 @@ export async function findHostel({ pool, clock }, hostelId) {
   const hostel = requireRecord(await queryRow(pool, SELECT_HOSTEL, [hostelId]));
   return {
     ...hostel,
+    listsVersion: computeListsVersion(hostel),
     createdAt: formatTimestamp(hostel.createdAt, hostel.timezone),
     now: formatTimestamp(clock.now(), hostel.timezone),
   };

@@ -1,5 +1,5 @@
 import { extensionSchema, linkOpenSchema } from '@bunkside/rules/extension.js';
-import { hostelSchema, newHostelSchema } from '@bunkside/rules/hostels.js';
+import { hostelSchema, hostelUpdateOptionsSchema, newHostelSchema } from '@bunkside/rules/hostels.js';
 import { parseChanges, parseInput } from '../http/input.js';
 import { createRateLimit } from '../http/rateLimit.js';
 import { allowAccess } from '../sessions/accessRules.js';
@@ -31,8 +31,9 @@ export function registerHostelRoutes(server, context) {
 
   server.put('/hostels/:hostelId', allowAccess('staff'), async ({ session, body }) => {
     const changes = parseChanges(hostelSchema, body);
+    const { listsVersion } = parseInput(hostelUpdateOptionsSchema, body);
     if (changes.reservationUrl && session.role !== 'owner') await linkChangeLimit.consume(session.hostelId);
-    await updateHostel(context, session, changes);
+    await updateHostel(context, session, { changes, listsVersion });
     return findHostel(context, session.hostelId);
   });
 

@@ -7,12 +7,14 @@ import { assertPhotosUsable } from '../photos/ownership.js';
 import { convertToColumns } from './columns.js';
 import { assertTimezoneSupported, convertConflictError } from './constraints.js';
 import { enqueueLinkChangeMail } from './linkChangeMail.js';
+import { assertListsVersion } from './listsVersion.js';
 
 /** Returns the hostel's row from before and after the update. */
-async function updateColumns(transaction, hostelId, columns) {
+async function updateColumns(transaction, hostelId, { columns, listsVersion }) {
   const previousRow = requireRecord(
     await queryRow(transaction, 'SELECT * FROM hostels WHERE id = $1 FOR NO KEY UPDATE', [hostelId]),
   );
+  if (listsVersion) assertListsVersion(previousRow, listsVersion);
   try {
     return { previousRow, row: await updateRow(transaction, 'hostels', hostelId, columns) };
   } catch (error) {
@@ -20,15 +22,21 @@ async function updateColumns(transaction, hostelId, columns) {
   }
 }
 
-/** Applies `changes`, a subset of hostelSchema's fields, to the hostel of `session`. */
-export async function updateHostel(context, session, changes) {
+/**
+ * Applies `changes`, a subset of hostelSchema's fields, to the hostel of `session`.
+ * Throws 409 when the optional `listsVersion` is outdated.
+ */
+export async function updateHostel(context, session, { changes, listsVersion }) {
   if (Object.keys(changes).length === 0) return;
   if (changes.timezone) await assertTimezoneSupported(context.pool, changes.timezone);
   const { hostelId } = session;
 
   const replacedPhotoUrl = await runTransaction(context.pool, async (transaction) => {
     await assertPhotosUsable(transaction, session, 'coverPhotoUrl', [changes.coverPhotoUrl]);
-    const { previousRow, row } = await updateColumns(transaction, hostelId, convertToColumns(changes));
+    const { previousRow, row } = await updateColumns(transaction, hostelId, {
+      columns: convertToColumns(changes),
+      listsVersion,
+    });
     if (row.timezone !== previousRow.timezone) {
       await recalculateAccessEnds(transaction, { hostelId, timezone: row.timezone });
     }

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useAppForm } from '../../hooks/useAppForm';
 import { useHostel } from '../../hooks/useHostel';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { hostelApi } from '../../services/api/hostelApi';
+import { useSaveHostel } from '../../hooks/useSaveHostel';
 import { showToast } from '../../services/toast';
 import Button from '../Button';
 import QueryState from '../QueryState';
@@ -24,18 +24,17 @@ export default function HostelFormScreen({ title, ...formProps }) {
 
 function HostelForm({ title, hostel, fieldNames, children }) {
   const navigation = useNavigation();
-  const [updateHostel] = hostelApi.useUpdateHostelMutation();
   // Changes are measured against the values at mount, so that a colleague's later edit is not reverted.
-  const [initialValues] = useState(() => Object.fromEntries(fieldNames.map((name) => [name, hostel[name]])));
+  const [baseHostel] = useState(hostel);
+  const saveHostel = useSaveHostel(baseHostel);
+  const initialValues = Object.fromEntries(fieldNames.map((name) => [name, baseHostel[name]]));
   const schema = hostelSchema.pick(fieldNames);
   const form = useAppForm({
     schema,
     defaultValues: initialValues,
     async onSubmit(values) {
-      await updateHostel({
-        hostelId: hostel.id,
-        changes: pickChangedValues(values, schema.cast(initialValues)),
-      }).unwrap();
+      const isSaved = await saveHostel(pickChangedValues(values, schema.cast(initialValues)));
+      if (!isSaved) return;
       showToast('Saved');
       navigation.goBack();
     },
