@@ -3,7 +3,8 @@ import { placeApi } from '../services/api/placeApi';
 import { useIsOffline } from './useIsOffline';
 
 /**
- * Returns `{ status, config, reportFailure, retry }`. `status` is loading, ready, offline, disabled or failed.
+ * Returns `{ status, config, hasGeocoder, reportFailure, retry }`.
+ * `status` is loading, ready, offline, disabled or failed.
  * A reported failure lasts until the config is next fetched, which `retry` and reconnecting both cause.
  */
 export function useMapAvailability() {
@@ -19,5 +20,8 @@ export function useMapAvailability() {
     return failedAtMs >= fulfilledTimeStamp ? 'failed' : 'ready';
   }
 
-  return { status: getStatus(), config, reportFailure, retry: refetch };
+  // Search is still attempted when the config fails to load, or comes from a 1.0.0 server, which omits the field.
+  const hasGeocoder = config ? config.hasGeocoder !== false : isError;
+
+  return { status: getStatus(), config, hasGeocoder, reportFailure, retry: refetch };
 }

@@ -58,7 +58,7 @@ export function usePlaceForm(place) {
   });
   useLeaveGuard(form.hasUnsavedChanges && !isDeleting);
 
-  /** Takes the street address of a geocoder `result`, and its name and category where those are empty. */
+  /** Takes the street address of a geocoder or link `result`, and its name and category where those are empty. */
   function applySearchResult(result) {
     const options = { shouldDirty: true, shouldValidate: true };
     if (result.address) form.setValue('address', result.address, options);

@@ -3,9 +3,12 @@ import { parseChanges, parseInput } from '../http/input.js';
 import { allowAccess } from '../sessions/accessRules.js';
 import { createPlace, deletePlace, listPlaces, updatePlace } from './placeQueries.js';
 
-export function registerPlaceRoutes(server, { pool, mapConfig }) {
+export function registerPlaceRoutes(server, { pool, mapConfig, geocoder }) {
   // An account with no hostel needs the map to position its new hostel.
-  server.get('/map/config', allowAccess('openSession'), async () => mapConfig);
+  server.get('/map/config', allowAccess('openSession'), async () => ({
+    ...mapConfig,
+    hasGeocoder: Boolean(geocoder),
+  }));
 
   server.get('/places', allowAccess('member'), ({ session }) => listPlaces(pool, session));
 

@@ -1,5 +1,5 @@
 import { formatCoordinates } from '@bunkside/rules/coordinates.js';
-import { parseCoordinates } from '@bunkside/rules/parseCoordinates.js';
+import { containsLink, parseLocationText } from '@bunkside/rules/locationText.js';
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/layout';
@@ -8,13 +8,16 @@ import { useHostel } from '../../hooks/useHostel';
 import Button from '../Button';
 import FieldFrame from '../form/FieldFrame';
 import Input from '../form/Input';
+import { LINK_WITHOUT_COORDINATES_MESSAGE } from '../map/locationTexts';
 import MapCanvas from '../map/MapCanvas';
 import MapHint from '../map/MapHint';
 import { createPointerMarker } from '../map/PointerMarker';
+import Notice from '../Notice';
 import Sheet from './Sheet';
 
 const COORDINATES_LABEL = 'Coordinates or maps link';
-const NO_MAP_HINT = 'The map isn’t available. Copy the spot’s coordinates or full link from any maps app.';
+const COORDINATES_HELP =
+  'In Google Maps or Apple Maps, press and hold the spot (right-click on a computer). Copy the two numbers and paste them below.';
 const INVALID_MESSAGE = 'Enter coordinates like 51.5080, -0.1281, or a link that has them';
 
 /** Sets a pin by a press on the map or from pasted text. Mount it only while it is open. */
@@ -23,13 +26,14 @@ export default function PinPickerSheet({ availability, initialPin, onConfirm, on
   const [text, setText] = useState(initialPin ? formatCoordinates(initialPin) : '');
   const [camera, setCamera] = useState(() => createCamera(initialPin ?? hostel));
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const pin = parseCoordinates(text);
+  const pin = parseLocationText(text);
   const hasMap = availability.status === 'ready';
   const isInvalid = isSubmitted && !pin;
+  const errorMessage = containsLink(text) ? LINK_WITHOUT_COORDINATES_MESSAGE : INVALID_MESSAGE;
 
   function handleTextChange(changedText) {
     setText(changedText);
-    const changedPin = parseCoordinates(changedText);
+    const changedPin = parseLocationText(changedText);
     if (changedPin) setCamera(createCamera(changedPin));
   }
 
@@ -61,20 +65,21 @@ export default function PinPickerSheet({ availability, initialPin, onConfirm, on
           <MapHint icon="gesture-tap" message="Tap the map to place the pin" />
         </View>
       )}
-      <FieldFrame
-        label={COORDINATES_LABEL}
-        hint={!hasMap && NO_MAP_HINT}
-        error={isInvalid && INVALID_MESSAGE}
-        style={hasMap && styles.field}
-      >
+      {!hasMap && <Notice title="Where to find coordinates" message={COORDINATES_HELP} />}
+      <FieldFrame label={COORDINATES_LABEL} error={isInvalid && errorMessage} style={hasMap && styles.field}>
         <Input
           label={COORDINATES_LABEL}
           icon="crosshairs-gps"
+          placeholder="Like 51.5080, -0.1281"
           value={text}
           isInvalid={isInvalid}
           autoCapitalize="none"
           autoCorrect={false}
           selectTextOnFocus
+          enterKeyHint="done"
+          // An invalid value keeps the focus. react-native-web reads only blurOnSubmit.
+          submitBehavior="submit"
+          blurOnSubmit={false}
           onChangeText={handleTextChange}
           onSubmitEditing={confirmPin}
         />

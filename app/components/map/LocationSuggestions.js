@@ -1,6 +1,6 @@
 import { formatCoordinates } from '@bunkside/rules/coordinates.js';
 import { geocodeQuerySchema } from '@bunkside/rules/geocoding.js';
-import { parseCoordinates } from '@bunkside/rules/parseCoordinates.js';
+import { containsLink, parseLocationText } from '@bunkside/rules/locationText.js';
 import { ActivityIndicator, View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/layout';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
@@ -10,43 +10,35 @@ import AppText from '../AppText';
 import ListRow from '../ListRow';
 import Notice from '../Notice';
 
-const LINK_PATTERN = /^(https?|geo):/i;
 const MANUAL_ENTRY_MESSAGE = 'Type the address and set the pin yourself.';
 
 function isSearchable(text) {
-  return !LINK_PATTERN.test(text) && !parseCoordinates(text) && geocodeQuerySchema.isValidSync({ q: text });
+  return !containsLink(text) && !parseLocationText(text) && geocodeQuerySchema.isValidSync({ q: text });
 }
 
 /** Offers the coordinates in `text`, or else the geocoder's results for it. */
-export default function LocationSuggestions({ text, onSelectResult, onSelectCoordinates }) {
+export default function LocationSuggestions({ text, hasGeocoder, onSelectResult, onSelectParsedLocation }) {
   const { colors } = useTheme();
   const styles = useStyles();
   const query = useDebouncedValue(text);
-  const { data: results, error } = geocodeApi.useSearchAddressesQuery(query, { skip: !isSearchable(query) });
-  const coordinates = parseCoordinates(text);
+  const { data: results, error } = geocodeApi.useSearchAddressesQuery(query, {
+    skip: !hasGeocoder || !isSearchable(query),
+  });
+  const parsedLocation = parseLocationText(text);
 
-  if (coordinates) {
+  if (parsedLocation) {
     return (
       <View style={styles.panel}>
         <ListRow
           icon="crosshairs-gps"
           title="Put the pin here"
-          subtitle={formatCoordinates(coordinates)}
-          onPress={() => onSelectCoordinates(coordinates)}
+          subtitle={formatCoordinates(parsedLocation)}
+          onPress={() => onSelectParsedLocation(parsedLocation)}
         />
       </View>
     );
   }
-  if (LINK_PATTERN.test(text)) {
-    return (
-      <Notice
-        tone="warning"
-        title="That link has no coordinates"
-        message="Open it, then copy the coordinates or the full link."
-      />
-    );
-  }
-  if (!isSearchable(text)) return null;
+  if (!hasGeocoder || !isSearchable(text)) return null;
   if (error) return <Notice tone="warning" title={error.message} message={MANUAL_ENTRY_MESSAGE} />;
   if (!results) return <ActivityIndicator aria-label="Searching" color={colors.primary} />;
   if (results.length === 0) return <Notice tone="muted" title="No matches" message={MANUAL_ENTRY_MESSAGE} />;

@@ -1,6 +1,7 @@
 import { usePlaceForm } from '../../hooks/usePlaceForm';
 import Button from '../Button';
 import Card from '../Card';
+import { getNextKeyProps } from '../form/returnKeyProps';
 import TextField from '../form/TextField';
 import ToggleField from '../form/ToggleField';
 import Screen from '../Screen';
@@ -19,15 +20,23 @@ export default function PlaceForm({ place }) {
         <LocationField
           form={form}
           label="Address"
-          hint="You can search by the place’s name too"
+          searchHint="You can search by the place’s name too"
           addressName="address"
           latName="lat"
           lngName="lng"
           onPick={applySearchResult}
+          {...getNextKeyProps(form, 'name')}
         />
       </Card>
       <Card>
-        <TextField form={form} name="name" label="Name" icon="tag-outline" autoCapitalize="words" />
+        <TextField
+          form={form}
+          name="name"
+          label="Name"
+          icon="tag-outline"
+          autoCapitalize="words"
+          {...getNextKeyProps(form, 'note')}
+        />
         <CategoryField form={form} />
         <TextField
           form={form}
