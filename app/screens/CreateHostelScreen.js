@@ -1,6 +1,7 @@
 import { newHostelSchema } from '@bunkside/rules/hostels.js';
 import NewGuestPasswordField from '../components/access/NewGuestPasswordField';
 import Button from '../components/Button';
+import { getNextKeyProps } from '../components/form/returnKeyProps';
 import ContactFields from '../components/hostelForm/ContactFields';
 import FormSection from '../components/hostelForm/FormSection';
 import NameAndAddressFields from '../components/hostelForm/NameAndAddressFields';
@@ -45,12 +46,16 @@ export default function CreateHostelScreen() {
     >
       <InviteCodeRow />
       <FormSection title="Your hostel">
-        <NameAndAddressFields form={form} />
+        <NameAndAddressFields form={form} cityKeyProps={getNextKeyProps(form, 'password')} />
         <RegionFields form={form} />
       </FormSection>
       <FormSection title="For your guests">
         <NewGuestPasswordField form={form} label="Guest password" />
-        <ReservationLinkField form={form} hint="Your booking page. Guests open it to extend their stay." />
+        <ReservationLinkField
+          form={form}
+          hint="Your booking page. Guests open it to extend their stay."
+          {...getNextKeyProps(form, 'phones')}
+        />
       </FormSection>
       <FormSection title="Contacts (optional)">
         <ContactFields form={form} />

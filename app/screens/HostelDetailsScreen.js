@@ -1,4 +1,5 @@
 import PhotosField from '../components/form/PhotosField';
+import { getSubmitKeyProps } from '../components/form/returnKeyProps';
 import FormSection from '../components/hostelForm/FormSection';
 import HostelFormScreen from '../components/hostelForm/HostelFormScreen';
 import NameAndAddressFields from '../components/hostelForm/NameAndAddressFields';
@@ -12,7 +13,7 @@ export default function HostelDetailsScreen() {
       {(form) => (
         <>
           <FormSection title="Your hostel">
-            <NameAndAddressFields form={form} />
+            <NameAndAddressFields form={form} cityKeyProps={getSubmitKeyProps(form)} />
             <PhotosField
               form={form}
               name="coverPhotoUrl"

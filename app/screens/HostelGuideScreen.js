@@ -1,4 +1,5 @@
 import DateTimeField from '../components/form/DateTimeField';
+import { getNextKeyProps, getSubmitKeyProps } from '../components/form/returnKeyProps';
 import TextField from '../components/form/TextField';
 import FormSection from '../components/hostelForm/FormSection';
 import GuideSectionsField from '../components/hostelForm/GuideSectionsField';
@@ -13,7 +14,14 @@ export default function HostelGuideScreen() {
       {(form) => (
         <>
           <FormSection title="The essentials">
-            <TextField form={form} name="wifiName" label="Wi-Fi name" icon="wifi" type="verbatim" />
+            <TextField
+              form={form}
+              name="wifiName"
+              label="Wi-Fi name"
+              icon="wifi"
+              type="verbatim"
+              {...getNextKeyProps(form, 'wifiPassword')}
+            />
             <TextField
               form={form}
               name="wifiPassword"
@@ -22,6 +30,7 @@ export default function HostelGuideScreen() {
               icon="key-outline"
               type="verbatim"
               autoComplete="off"
+              {...getSubmitKeyProps(form)}
             />
             <DateTimeField form={form} name="checkoutTime" label="Check-out time" mode="time" clearable />
           </FormSection>

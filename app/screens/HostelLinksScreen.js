@@ -1,3 +1,4 @@
+import { getNextKeyProps, getSubmitKeyProps } from '../components/form/returnKeyProps';
 import TextField from '../components/form/TextField';
 import FormSection from '../components/hostelForm/FormSection';
 import HostelFormScreen from '../components/hostelForm/HostelFormScreen';
@@ -28,6 +29,7 @@ export default function HostelLinksScreen() {
               label="Offer"
               hint="One line, such as “10% off extra nights”."
               icon="tag-heart-outline"
+              {...getNextKeyProps(form, 'promoCode')}
             />
             <TextField
               form={form}
@@ -36,6 +38,7 @@ export default function HostelLinksScreen() {
               hint="Guests tap to copy it. Set it up on your booking page too."
               icon="ticket-percent-outline"
               type="verbatim"
+              {...getNextKeyProps(form, 'reviewUrl')}
             />
           </FormSection>
           <FormSection title="Reviews (optional)">
@@ -46,6 +49,7 @@ export default function HostelLinksScreen() {
               hint="Every guest is invited to leave a review on their last day."
               placeholder="https://"
               type="url"
+              {...getSubmitKeyProps(form)}
             />
           </FormSection>
         </>

@@ -1,4 +1,5 @@
 import { Platform } from 'react-native';
+import { getSubmitKeyProps } from '../form/returnKeyProps';
 import TextField from '../form/TextField';
 import ContactListField from './ContactListField';
 
@@ -11,6 +12,7 @@ export default function ContactFields({ form }) {
       <ContactListField
         form={form}
         name="phones"
+        nextName="emails"
         label="Phone"
         icon="phone-outline"
         keyboardType={PHONE_KEYBOARD_TYPE}
@@ -19,13 +21,14 @@ export default function ContactFields({ form }) {
       <ContactListField
         form={form}
         name="emails"
+        nextName="website"
         label="Email"
         icon="email-outline"
         inputMode="email"
         autoCapitalize="none"
         autoCorrect={false}
       />
-      <TextField form={form} name="website" label="Website" type="url" />
+      <TextField form={form} name="website" label="Website" type="url" {...getSubmitKeyProps(form)} />
     </>
   );
 }

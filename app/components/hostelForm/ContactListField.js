@@ -1,4 +1,5 @@
 import { MAX_CONTACTS_PER_TYPE } from '@bunkside/rules/hostels.js';
+import { useImperativeHandle, useRef } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import Button from '../Button';
@@ -6,8 +7,11 @@ import FieldFrame from '../form/FieldFrame';
 import Input from '../form/Input';
 import IconButton from '../IconButton';
 
-/** A reorderable list of strings bound to `form`. It shows at least one row; other props go to each Input. */
-export default function ContactListField({ form, name, label, icon, ...inputProps }) {
+/**
+ * A reorderable list of strings bound to `form`. It shows at least one row; other props go to each Input.
+ * The return key moves to the next row, and from the last row to the field `nextName`.
+ */
+export default function ContactListField({ form, name, nextName, label, icon, ...inputProps }) {
   const {
     field: { ref, value, onChange },
     fieldState: { error },
@@ -16,6 +20,15 @@ export default function ContactListField({ form, name, label, icon, ...inputProp
   const hasMultipleRows = contacts.length > 1;
   const firstInvalidIndex = contacts.findIndex((contact, index) => error?.[index]);
   const itemName = label.toLowerCase();
+  const inputRefs = useRef([]);
+  useImperativeHandle(ref, () => ({
+    focus: () => inputRefs.current[Math.max(0, firstInvalidIndex)].focus(),
+  }));
+
+  function focusNextInput(index) {
+    if (index < contacts.length - 1) inputRefs.current[index + 1].focus();
+    else form.setFocus(nextName);
+  }
 
   function replaceContacts(startIndex, count, replacements) {
     onChange([...contacts.slice(0, startIndex), ...replacements, ...contacts.slice(startIndex + count)]);
@@ -47,7 +60,9 @@ export default function ContactListField({ form, name, label, icon, ...inputProp
       {contacts.map((contact, index) => (
         <FieldFrame key={index} error={error?.[index]?.message}>
           <Input
-            ref={index === Math.max(0, firstInvalidIndex) ? ref : undefined}
+            ref={(input) => {
+              inputRefs.current[index] = input;
+            }}
             label={`${label} ${index + 1}`}
             icon={hasMultipleRows ? undefined : icon}
             value={contact}
@@ -55,6 +70,9 @@ export default function ContactListField({ form, name, label, icon, ...inputProp
             isInvalid={Boolean(error?.[index])}
             trailing={hasMultipleRows && renderRowButtons(index)}
             onChangeText={(text) => replaceContacts(index, 1, [text])}
+            enterKeyHint="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => focusNextInput(index)}
             {...inputProps}
           />
         </FieldFrame>

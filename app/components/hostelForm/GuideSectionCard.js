@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import AppText from '../AppText';
 import Card from '../Card';
+import { getNextKeyProps } from '../form/returnKeyProps';
 import TextField from '../form/TextField';
 import IconButton from '../IconButton';
 import Row from '../Row';
@@ -36,6 +37,7 @@ export default function GuideSectionCard({ form, index, isLast, onMove, onRemove
         name={`guideSections.${index}.title`}
         label="Title"
         aria-label={`Title of section ${position}`}
+        {...getNextKeyProps(form, `guideSections.${index}.body`)}
       />
       <TextField
         form={form}

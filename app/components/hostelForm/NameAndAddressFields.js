@@ -1,7 +1,9 @@
+import { getNextKeyProps } from '../form/returnKeyProps';
 import TextField from '../form/TextField';
 import LocationField from '../map/LocationField';
 
-export default function NameAndAddressFields({ form }) {
+/** `cityKeyProps` are the return key props of City, the last of these fields. */
+export default function NameAndAddressFields({ form, cityKeyProps }) {
   function fillCity({ city }) {
     if (city) form.setValue('city', city, { shouldDirty: true, shouldValidate: true });
   }
@@ -14,6 +16,7 @@ export default function NameAndAddressFields({ form }) {
         label="Hostel name"
         icon="home-variant-outline"
         autoCapitalize="words"
+        {...getNextKeyProps(form, 'address')}
       />
       <LocationField
         form={form}
@@ -23,6 +26,7 @@ export default function NameAndAddressFields({ form }) {
         lngName="lng"
         isHostelAddress
         onPick={fillCity}
+        {...getNextKeyProps(form, 'city')}
       />
       <TextField
         form={form}
@@ -31,6 +35,7 @@ export default function NameAndAddressFields({ form }) {
         hint="Guests find you by name and city."
         icon="city-variant-outline"
         autoCapitalize="words"
+        {...cityKeyProps}
       />
     </>
   );
