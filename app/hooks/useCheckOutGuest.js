@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatRefundParagraph, formatTotals } from '../components/signups/signupTexts';
+import { appendRefundReminder, formatRefundParagraph } from '../components/signups/signupTexts';
 import { deskApi } from '../services/api/deskApi';
 import { confirmAction } from '../services/confirm';
 import { showToast } from '../services/toast';
@@ -23,8 +23,7 @@ export function useCheckOutGuest() {
     if (!isConfirmed) return;
 
     await sendCheckout(id).unwrap();
-    const refundReminder = isRefundDue ? `. Give back ${formatTotals(refundTotals)}` : '';
-    showToast(`${displayName} is checked out${refundReminder}`);
+    showToast(appendRefundReminder(`${displayName} is checked out`, refundTotals));
     if (isRefundDue) navigation.navigate('Refunds');
   };
 }

@@ -20,8 +20,8 @@ export function useMapAvailability() {
     return failedAtMs >= fulfilledTimeStamp ? 'failed' : 'ready';
   }
 
-  // Search is still attempted when the config fails to load, or comes from a 1.0.0 server, which omits the field.
-  const hasGeocoder = config ? config.hasGeocoder !== false : isError;
+  // Search is still attempted when the config fails to load.
+  const hasGeocoder = config?.hasGeocoder ?? isError;
 
   return { status: getStatus(), config, hasGeocoder, reportFailure, retry: refetch };
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatRefundParagraph, formatTotals } from '../components/signups/signupTexts';
+import { appendRefundReminder, formatRefundParagraph } from '../components/signups/signupTexts';
 import { deskApi } from '../services/api/deskApi';
 import { askChoice } from '../services/confirm';
 import { showToast } from '../services/toast';
@@ -44,8 +44,7 @@ export function useRemoveGuest() {
     if (!choice) return false;
 
     await sendRemoval(id).unwrap();
-    const refundReminder = isRefundDue ? `. Give back ${formatTotals(refundTotals)}` : '';
-    showToast(`${displayName} was removed${refundReminder}`);
+    showToast(appendRefundReminder(`${displayName} was removed`, refundTotals));
     if (choice === REMOVE_AND_REFUND_CHOICE.value) navigation.navigate('Refunds');
     if (choice === REMOVE_AND_SECURE_CHOICE.value) navigation.navigate('GuestAccess');
     return true;

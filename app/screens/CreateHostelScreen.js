@@ -50,7 +50,11 @@ export default function CreateHostelScreen() {
         <RegionFields form={form} />
       </FormSection>
       <FormSection title="For your guests">
-        <NewGuestPasswordField form={form} label="Guest password" />
+        <NewGuestPasswordField
+          form={form}
+          label="Guest password"
+          {...getNextKeyProps(form, 'reservationUrl')}
+        />
         <ReservationLinkField
           form={form}
           hint="Your booking page. Guests open it to extend their stay."

@@ -77,9 +77,8 @@ export default function PinPickerSheet({ availability, initialPin, onConfirm, on
           autoCorrect={false}
           selectTextOnFocus
           enterKeyHint="done"
-          // An invalid value keeps the focus. react-native-web reads only blurOnSubmit.
+          // An invalid value keeps the focus.
           submitBehavior="submit"
-          blurOnSubmit={false}
           onChangeText={handleTextChange}
           onSubmitEditing={confirmPin}
         />

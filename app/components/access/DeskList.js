@@ -12,6 +12,7 @@ import EmptyState from '../EmptyState';
 import GuestStaySheet from '../Modal/GuestStaySheet';
 import QueryState from '../QueryState';
 import ResultList from '../ResultList';
+import Skeleton from '../Skeleton';
 import BarCard from './BarCard';
 import DeskGuestCard from './DeskGuestCard';
 import { groupDeskItems } from './deskItems';
@@ -81,7 +82,7 @@ export default function DeskList({ guests, searchText }) {
         {Object.entries(FILTER_LABELS).map(([name, label]) => (
           <Chip
             key={name}
-            label={`${label} ${groups[name].length}`}
+            label={name === 'barred' && !barsQuery.data ? label : `${label} ${groups[name].length}`}
             selected={name === filter}
             onPress={() => selectFilter(name)}
           />
@@ -93,7 +94,13 @@ export default function DeskList({ guests, searchText }) {
         getItemType={(item) => item.type}
         renderItem={renderItem}
         ListEmptyComponent={
-          filter === 'barred' ? <QueryState query={barsQuery}>{() => emptyState}</QueryState> : emptyState
+          filter === 'barred' ? (
+            <QueryState query={barsQuery} skeleton={<Skeleton style={styles.item} />}>
+              {() => emptyState}
+            </QueryState>
+          ) : (
+            emptyState
+          )
         }
         contentContainerStyle={{ paddingBottom: bottomInset + SPACING.lg }}
       />

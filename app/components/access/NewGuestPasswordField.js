@@ -6,7 +6,7 @@ const HINT =
   'Note it down to give out at check-in, as we can’t show it again.';
 
 /** The form field `password`, in which the owner chooses the guest password. */
-export default function NewGuestPasswordField({ form, label }) {
+export default function NewGuestPasswordField({ form, label, ...inputProps }) {
   return (
     <TextField
       form={form}
@@ -16,6 +16,7 @@ export default function NewGuestPasswordField({ form, label }) {
       type="verbatim"
       icon="key-outline"
       autoComplete="off"
+      {...inputProps}
     />
   );
 }

@@ -4,6 +4,7 @@ import { useActivityForm } from '../../hooks/useActivityForm';
 import Button from '../Button';
 import Card from '../Card';
 import PhotosField from '../form/PhotosField';
+import { getNextKeyProps } from '../form/returnKeyProps';
 import TextField from '../form/TextField';
 import LocationField from '../map/LocationField';
 import Screen from '../Screen';
@@ -66,6 +67,7 @@ export default function ActivityForm({ title, activity, defaultValues }) {
             addressName="meetingPoint.label"
             latName="meetingPoint.lat"
             lngName="meetingPoint.lng"
+            {...getNextKeyProps(form, 'price')}
           />
         </Card>
       </Section>

@@ -27,7 +27,7 @@ export function formatAmountOwed(signup, { price, currency }) {
 }
 
 /** Returns "€17.00 + £5.00" for `{ amount, currency }` totals, or an empty string for none. */
-export function formatTotals(totals) {
+function formatTotals(totals) {
   return totals.map(({ amount, currency }) => formatMoney(amount, currency)).join(' + ');
 }
 
@@ -35,6 +35,11 @@ export function formatTotals(totals) {
 export function formatRefundParagraph(refundTotals) {
   if (refundTotals.length === 0) return '';
   return `Give back ${formatTotals(refundTotals)}, which they paid for activities they won’t attend.\n\n`;
+}
+
+/** Returns the toast `text`, followed by the amount to give back, if any. */
+export function appendRefundReminder(text, refundTotals) {
+  return refundTotals.length > 0 ? `${text}. Give back ${formatTotals(refundTotals)}` : text;
 }
 
 /** Returns an empty string when none of `refunds` is due. */
