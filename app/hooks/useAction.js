@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { showErrorToast } from '../services/errorToast';
 import { showToast } from '../services/toast';
 
 /** Returns `[runAction, isRunning]`. A call during a run is ignored, and a failure shows a toast. */
@@ -14,9 +15,11 @@ export function useAction(action) {
       await action(...args);
     } catch (error) {
       // API errors are plain objects with a message for the user. An Error instance is a defect.
-      const isDefect = error instanceof Error;
-      showToast(isDefect ? 'Something went wrong. Please try again.' : error.message);
-      if (isDefect) throw error;
+      if (error instanceof Error) {
+        showToast('Something went wrong. Please try again.');
+        throw error;
+      }
+      showErrorToast(error);
     } finally {
       isRunningRef.current = false;
       setIsRunning(false);
