@@ -9,7 +9,14 @@ const EMAIL_PATTERN = /^[^\s@<>(),;:"\\[\]]+@[\p{L}\p{N}-]+(\.[\p{L}\p{N}-]+)+$/
 // Control characters except tab and line feed, and unpaired surrogates.
 const UNSTORABLE_CHARACTER_PATTERN = /[^\P{Cc}\t\n]|\p{Cs}/u;
 const VISIBLE_CHARACTER_PATTERN = /[^\s\p{Cf}]/u;
+const ISO_DATE_FORMAT_PATTERN = /^\d{4,}-\d\d-\d\d$/;
 const MAX_EMAIL_LENGTH = 254;
+
+/**
+ * The form values of a partly typed date and time. Unlike null, they fail validation in an optional field too.
+ * The time is falsy, so that a form computes nothing from it before validation.
+ */
+export const INCOMPLETE_VALUES = { date: '0000-00-00', time: NaN };
 
 export function isUuid(value) {
   return typeof value === 'string' && UUID_PATTERN.test(value);
@@ -107,7 +114,11 @@ export function createEnumField({ label, values, required = false }) {
 export function createDateField({ label, required = false }) {
   return createField({
     isValid: isCalendarDate,
-    invalidMessage: `${label} must be a real date, written year-month-day`,
+    // The app's date input always gives the ISO format, whatever order it displays. Only API callers can get it wrong.
+    invalidMessage: ({ value }) =>
+      isString(value) && ISO_DATE_FORMAT_PATTERN.test(value)
+        ? `${label} must be a real date, with a 4-digit year`
+        : `${label} must be a real date, written year-month-day`,
     requiredMessage: required && `${label} is required`,
   });
 }

@@ -1,3 +1,4 @@
+import { INCOMPLETE_VALUES } from '@bunkside/rules/fields.js';
 import { formatDate, isCalendarDate } from '@bunkside/rules/time.js';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
@@ -9,7 +10,16 @@ import InputBox from './InputBox';
 
 const ICONS = { date: 'calendar-outline', time: 'clock-outline' };
 
-/** Holds "YYYY-MM-DD" in `mode` "date", and "HH:mm" in `mode` "time". `minDate` and `maxDate` are dates. */
+/** Returns null when `value` is empty or invalid. */
+function formatValue(value, mode) {
+  if (mode === 'time') return value || null;
+  return isCalendarDate(value) ? formatDate(value, 'ccc d LLL yyyy') : null;
+}
+
+/**
+ * Holds "YYYY-MM-DD" in `mode` "date", "HH:mm" in `mode` "time", and INCOMPLETE_VALUES[mode] while partly typed.
+ * `minDate` and `maxDate` are dates.
+ */
 export default function DateTimeField({
   form,
   name,
@@ -27,9 +37,13 @@ export default function DateTimeField({
     fieldState,
   } = useController({ control: form.control, name });
   const [isFocused, setIsFocused] = useState(false);
-  const valueLabel = isCalendarDate(value) ? formatDate(value, 'ccc d LLL yyyy') : value;
+  const valueLabel = formatValue(value, mode);
+  const isIncomplete = Object.is(value, INCOMPLETE_VALUES[mode]);
+  const isEmpty = !value && !isIncomplete;
+  const error =
+    fieldState.invalid && isIncomplete ? `Fill in every part of the ${mode}` : fieldState.error?.message;
   return (
-    <FieldFrame label={label} hint={hint} error={fieldState.error?.message} style={style}>
+    <FieldFrame label={label} hint={hint} error={error} style={style}>
       <InputBox icon={ICONS[mode]} isFocused={isFocused} isInvalid={fieldState.invalid}>
         <DateTimeInput
           ref={ref}
@@ -39,13 +53,15 @@ export default function DateTimeField({
           valueLabel={valueLabel}
           minDate={minDate}
           maxDate={maxDate}
+          isEmpty={isEmpty}
+          isIncomplete={isIncomplete}
           isFocused={isFocused}
           onFocusChange={setIsFocused}
           onChange={onChange}
         >
           <AppText color={valueLabel ? 'text' : 'muted'}>{valueLabel || placeholder}</AppText>
         </DateTimeInput>
-        {clearable && Boolean(value) && (
+        {clearable && !isEmpty && (
           <IconButton
             icon="close-circle"
             label={`Clear the ${mode}`}

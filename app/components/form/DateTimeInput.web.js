@@ -1,21 +1,38 @@
+import { INCOMPLETE_VALUES } from '@bunkside/rules/fields.js';
 import { StyleSheet, View } from 'react-native';
 import { FONT_FAMILIES } from '../../constants/typography';
 import { useTheme } from '../../hooks/useTheme';
 
-/** Lays the browser's own input over `children`. It is transparent until it has the focus. */
+/** Lays the browser's own input over `children`. It is visible while it has the focus or an invalid value. */
 export default function DateTimeInput({
   ref,
   label,
   mode,
   value,
+  valueLabel,
   minDate,
   maxDate,
+  isEmpty,
+  isIncomplete,
   isFocused,
   onFocusChange,
   onChange,
   children,
 }) {
   const { colors, scheme } = useTheme();
+  const hasInvalidValue = !isEmpty && valueLabel === null;
+
+  function reportValue({ target: input }) {
+    const inputValue = input.validity.badInput ? INCOMPLETE_VALUES[mode] : input.value || null;
+    if (!Object.is(inputValue, value)) onChange(inputValue);
+  }
+
+  function handleFocus({ target: input }) {
+    // A partly typed input already has the value "", so React does not reset it when the field is cleared.
+    if (isEmpty) input.value = '';
+    onFocusChange(true);
+  }
+
   return (
     <View style={styles.container}>
       <View aria-hidden>{children}</View>
@@ -23,16 +40,18 @@ export default function DateTimeInput({
         ref={ref}
         aria-label={label}
         type={mode}
-        value={value ?? ''}
+        value={isEmpty || isIncomplete ? '' : value}
         min={minDate}
         max={maxDate}
-        onChange={(event) => onChange(event.target.value || null)}
+        onChange={reportValue}
+        // Typing into an empty input fires no change event until every part is filled in.
+        onKeyUp={reportValue}
         onClick={(event) => event.target.showPicker()}
-        onFocus={() => onFocusChange(true)}
+        onFocus={handleFocus}
         onBlur={() => onFocusChange(false)}
         style={{
           ...INPUT_STYLE,
-          opacity: isFocused ? 1 : 0,
+          opacity: isFocused || hasInvalidValue ? 1 : 0,
           color: colors.text,
           background: colors.card,
           colorScheme: scheme,
