@@ -1,4 +1,5 @@
 import { isLastMinute } from '@bunkside/rules/activityStates.js';
+import { normalizeAmount } from '@bunkside/rules/money.js';
 import { formatTimestamp } from '@bunkside/rules/zonedTime.js';
 import { queryRows } from '../database/queries.js';
 
@@ -15,16 +16,30 @@ export function buildActivitySelect({ hostelId, callerId }) {
          date_part('epoch', activities.created_at) * 1000 AS created_ms,
          meeting_label, meeting_lat, meeting_lng, price, currency, capacity, signup_open, signup_count, created_by,
          CASE WHEN status = 'published' AND end_at <= $3 THEN 'past' ELSE status END AS current_status,
-         activities.id IN (SELECT activity_id FROM signups WHERE membership_id = ${callerId}) AS signed_up,
+         own_signup.id IS NOT NULL AS signed_up,
+         CASE WHEN own_signup.paid THEN own_signup.amount_paid::text END AS amount_paid,
+         own_signup.id IS NOT NULL
+           AND (SELECT count(*) FROM waitlist_entries WHERE activity_id = activities.id) > 0 AS others_waiting,
          CASE WHEN own_entry.id IS NOT NULL THEN
            (SELECT count(*)::integer FROM waitlist_entries WHERE activity_id = activities.id AND id <= own_entry.id)
          END AS waitlist_position
     FROM activities
+    LEFT JOIN signups own_signup ON own_signup.activity_id = activities.id AND own_signup.membership_id = ${callerId}
     LEFT JOIN waitlist_entries own_entry ON own_entry.activity_id = activities.id AND own_entry.membership_id = ${callerId}
    WHERE activities.hostel_id = ${hostelId}`;
 }
 
 export const SELECT_ACTIVITIES = buildActivitySelect({ hostelId: '$1', callerId: '$2' });
+
+/** Returns the record's fields that depend on the caller. The row version does not cover them. */
+export function buildOwnFields(row, currency) {
+  return {
+    signedUp: row.signed_up,
+    amountPaid: row.amount_paid === null ? null : normalizeAmount(row.amount_paid, currency),
+    othersWaiting: row.others_waiting,
+    waitlistPosition: row.waitlist_position,
+  };
+}
 
 export function buildActivityRecord(row, { hostelId, timezone }) {
   return {
@@ -44,8 +59,7 @@ export function buildActivityRecord(row, { hostelId, timezone }) {
     status: row.current_status,
     signupCount: row.signup_count,
     lastMinute: isLastMinute(row.start_ms, row.created_ms),
-    signedUp: row.signed_up,
-    waitlistPosition: row.waitlist_position,
+    ...buildOwnFields(row, row.currency),
     createdBy: row.created_by,
     createdAt: formatTimestamp(new Date(row.created_ms), timezone),
   };

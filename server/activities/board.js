@@ -3,7 +3,12 @@
 import DataLoader from 'dataloader';
 import { LRUCache } from 'lru-cache';
 import { queryRows } from '../database/queries.js';
-import { buildActivityRecord, buildActivitySelect, SELECT_ACTIVITIES } from './activityRecord.js';
+import {
+  buildActivityRecord,
+  buildActivitySelect,
+  buildOwnFields,
+  SELECT_ACTIVITIES,
+} from './activityRecord.js';
 
 const MAX_CACHED_BYTES = 16_000_000;
 // Several small batches keep PostgreSQL and this process busy at the same time.
@@ -22,8 +27,10 @@ const SELECT_BOARD_STATES = {
     SELECT state.* FROM unnest($1::uuid[], $2::uuid[]) WITH ORDINALITY caller (hostel_id, caller_id, position),
     LATERAL (
       SELECT coalesce(string_agg(row_version, '' ORDER BY start_ms, id), '') AS version,
-             json_object_agg(id, json_build_object('signedUp', signed_up, 'waitlistPosition', waitlist_position))
-               FILTER (WHERE signed_up OR waitlist_position IS NOT NULL) AS own_fields
+             json_object_agg(id, json_build_object(
+               'signed_up', signed_up, 'amount_paid', amount_paid,
+               'others_waiting', others_waiting, 'waitlist_position', waitlist_position
+             )) FILTER (WHERE signed_up OR waitlist_position IS NOT NULL) AS own_rows
         FROM (${buildActivitySelect({ hostelId: 'caller.hostel_id', callerId: 'caller_id' })} AND ${IS_ON_BOARD}) board
     ) state ORDER BY position`,
 };
@@ -43,12 +50,12 @@ async function loadBoard(database, session, now) {
   };
 }
 
-function encodeBoard({ entries }, ownFieldsById) {
+function encodeBoard({ entries }, ownRowsById) {
   const chunks = [];
   for (const { record, bytes } of entries) {
-    const ownFields = ownFieldsById?.[record.id];
+    const ownRow = ownRowsById?.[record.id];
     if (chunks.length > 0) chunks.push(COMMA);
-    chunks.push(ownFields ? encodeRecord({ ...record, ...ownFields }) : bytes);
+    chunks.push(ownRow ? encodeRecord({ ...record, ...buildOwnFields(ownRow, record.currency) }) : bytes);
   }
   return Buffer.concat([OPENING_BRACKET, ...chunks, CLOSING_BRACKET]);
 }
@@ -76,6 +83,6 @@ export function createBoardReader({ pool, clock }) {
       board = await loadBoard(pool, session, clock.now());
       boardsByHostelId.set(session.hostelId, board);
     }
-    return encodeBoard(board, state.own_fields);
+    return encodeBoard(board, state.own_rows);
   };
 }

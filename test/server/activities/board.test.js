@@ -38,6 +38,8 @@ describe('creating an activity', () => {
       signupCount: 0,
       lastMinute: false,
       signedUp: false,
+      amountPaid: null,
+      othersWaiting: false,
       waitlistPosition: null,
       createdBy: staff.id,
     });

@@ -19,6 +19,8 @@ export const ACTIVITY = {
   signupCount: 3,
   lastMinute: false,
   signedUp: false,
+  amountPaid: null,
+  othersWaiting: false,
   waitlistPosition: null,
   createdBy: STAFF.id,
   createdAt: '2027-07-01T09:00:00+01:00',
