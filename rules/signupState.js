@@ -1,4 +1,10 @@
 import { hasEnded, hasStarted, isFull } from './activityStates.js';
+import { isZeroAmount } from './money.js';
+
+/** True when the viewing guest paid more than 0 for their seat, so that releasing it makes a refund due. */
+export function hasOwnPayment({ amountPaid }) {
+  return Boolean(amountPaid) && !isZeroAmount(amountPaid);
+}
 
 /**
  * Returns the viewing guest's sign-up state for `activity` at the timestamp `now`: cancelled, ended, going,

@@ -1,7 +1,7 @@
 // Dates are YYYY-MM-DD in the hostel's time zone, so they compare as strings.
 import { createDateField, createSchema } from './fields.js';
 import { createPasswordAttemptField } from './guestPassword.js';
-import { addDays } from './time.js';
+import { addDays, formatDate, getDatePart, getTimePart } from './time.js';
 
 export const DEFAULT_STAY_DAYS = 14;
 /** Days from the end of a stay until its email, photo and profile are erased. */
@@ -17,6 +17,25 @@ export const departureSchema = departureDateSchema.shape({ password: createPassw
 /** Access ends at 00:00, hostel time, on the returned date. */
 export function getAccessEndDate(departureDate) {
   return addDays(departureDate, ACCESS_DAYS_AFTER_DEPARTURE);
+}
+
+/** Formats 00:00 on `accessEndDate` by the preceding date, as in "the end of Sun 10 Jan". */
+export function formatAccessEndDate(accessEndDate) {
+  return `the end of ${formatDate(addDays(accessEndDate, -1))}`;
+}
+
+/** formatAccessEndDate for a timestamp. A stay with no departure date ends mid-day: "Fri 22 Jan, 15:16". */
+export function formatAccessEnd(accessEndsAt) {
+  const time = getTimePart(accessEndsAt);
+  return time === '00:00'
+    ? formatAccessEndDate(getDatePart(accessEndsAt))
+    : `${formatDate(accessEndsAt)}, ${time}`;
+}
+
+/** True when the activity starts on a date after `departureDate` or, without one, after `accessEndsAt`. */
+export function startsAfterStay({ startAt }, { departureDate, accessEndsAt }) {
+  if (departureDate) return getDatePart(startAt) > departureDate;
+  return new Date(startAt) > new Date(accessEndsAt);
 }
 
 export function hasAccessEnded(departureDate, today) {

@@ -13,6 +13,7 @@ export function useLeaveHostel() {
       title: 'Leave this hostel?',
       message:
         'You’ll leave the chat, and your upcoming sign-ups will be cancelled. ' +
+        'If you paid for any, ask reception for your refund. ' +
         'To come back, you’ll need the password or the QR code.',
       confirmLabel: 'Leave hostel',
       destructive: true,

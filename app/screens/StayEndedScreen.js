@@ -16,7 +16,9 @@ import { endSession, selectIsDeclined } from '../store/sessionSlice';
 const ENDED_CONTENT = {
   picture: departurePicture,
   title: 'Your stay has ended',
-  message: 'Safe travels! Still here, or at your next hostel? Ask reception for the QR code or the password.',
+  message:
+    'Safe travels! Upcoming sign-ups were released; reception handles paid seats and refunds. ' +
+    'To join again, ask for the QR code or the password.',
 };
 const DECLINED_CONTENT = {
   picture: receptionPicture,

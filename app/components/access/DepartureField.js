@@ -1,12 +1,12 @@
-import { DEFAULT_STAY_DAYS, getAccessEndDate } from '@bunkside/rules/stays.js';
-import { addDays, formatDate, isCalendarDate } from '@bunkside/rules/time.js';
+import { DEFAULT_STAY_DAYS, formatAccessEndDate, getAccessEndDate } from '@bunkside/rules/stays.js';
+import { isCalendarDate } from '@bunkside/rules/time.js';
 import { useWatch } from 'react-hook-form';
 import DateTimeField from '../form/DateTimeField';
 
 function describeAccessEnd(departureDate) {
   if (!isCalendarDate(departureDate))
     return `With no date, access ends ${DEFAULT_STAY_DAYS} days after joining.`;
-  return `Access lasts until the end of ${formatDate(addDays(getAccessEndDate(departureDate), -1))}.`;
+  return `Access lasts until ${formatAccessEndDate(getAccessEndDate(departureDate))}.`;
 }
 
 /** The form field `departureDate`, with the resulting end of access as its hint. */

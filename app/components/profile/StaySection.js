@@ -1,4 +1,5 @@
-import { formatDayAndTime, formatRelativeDay } from '@bunkside/rules/time.js';
+import { formatAccessEnd } from '@bunkside/rules/stays.js';
+import { formatRelativeDay } from '@bunkside/rules/time.js';
 import { useState } from 'react';
 import { useHostelNow } from '../../hooks/useHostelNow';
 import { useLeaveHostel } from '../../hooks/useLeaveHostel';
@@ -23,8 +24,8 @@ export default function StaySection({ me }) {
         />
         <ListRow
           icon="clock-outline"
-          label="Access ends (hostel time)"
-          title={formatDayAndTime(me.accessEndsAt, now)}
+          label="Your access (hostel time)"
+          title={`Until ${formatAccessEnd(me.accessEndsAt)}`}
         />
         <ListRow icon="logout" tone="danger" title="Leave hostel" onPress={leaveHostel} />
       </Card>

@@ -1,8 +1,4 @@
-import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../constants/layout';
-import AppText from '../AppText';
-import Icon from '../Icon';
-import Row from '../Row';
+import StatusRow from './StatusRow';
 
 const OFFLINE_STATUS = { icon: 'wifi-off', tone: 'warning', title: 'Sign-up needs a connection' };
 
@@ -36,28 +32,11 @@ function getStatus(state, waitlistPosition) {
 export default function SeatStatus({ state, waitlistPosition, isOffline, children }) {
   if (state === 'open' && !isOffline) return null;
 
-  const { icon, tone, title, hint } = getStatus(state, waitlistPosition) ?? OFFLINE_STATUS;
+  const status = getStatus(state, waitlistPosition) ?? OFFLINE_STATUS;
   const isBlockedByNetwork = isOffline && ['going', 'waiting', 'full'].includes(state);
-  const visibleHint = isBlockedByNetwork ? 'Changes need a connection' : hint;
   return (
-    <Row style={styles.status}>
-      <Icon name={icon} color={tone} size={22} />
-      <View aria-live="polite" style={styles.texts}>
-        <AppText variant="small" weight="bold" color={tone}>
-          {title}
-        </AppText>
-        {Boolean(visibleHint) && (
-          <AppText variant="tiny" color="muted">
-            {visibleHint}
-          </AppText>
-        )}
-      </View>
+    <StatusRow {...status} hint={isBlockedByNetwork ? 'Changes need a connection' : status.hint}>
       {children}
-    </Row>
+    </StatusRow>
   );
 }
-
-const styles = StyleSheet.create({
-  status: { flexWrap: 'wrap', marginBottom: SPACING.xs },
-  texts: { flex: 1, minWidth: 90 },
-});

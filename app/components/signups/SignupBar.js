@@ -1,11 +1,15 @@
-import { formatPrice, isZeroAmount } from '@bunkside/rules/money.js';
-import { getSignupState } from '@bunkside/rules/signupState.js';
+import { formatMoney, formatPrice, isZeroAmount } from '@bunkside/rules/money.js';
+import { getSignupState, hasOwnPayment } from '@bunkside/rules/signupState.js';
+import { startsAfterStay } from '@bunkside/rules/stays.js';
 import { StyleSheet, View } from 'react-native';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { useMe } from '../../hooks/useMe';
 import { useSeatAction } from '../../hooks/useSeatAction';
 import AppText from '../AppText';
 import Button from '../Button';
 import Row from '../Row';
+import AfterStayWarning from './AfterStayWarning';
+import { confirmSeatCancellation } from './confirmSeatCancellation';
 import EmailOffer from './EmailOffer';
 import SeatStatus from './SeatStatus';
 
@@ -22,38 +26,63 @@ const BUTTONS_BY_STATE = {
   going: CANCEL_BUTTON,
   goingStarted: { ...CANCEL_BUTTON, isUnavailable: true },
 };
+const STATES_WITH_STAY_WARNING = ['open', 'full', 'waiting', 'going'];
+
+/** Returns the caption under the price, or null when there is nothing to pay. */
+function describePayment(activity) {
+  const { price, amountPaid, currency } = activity;
+  if (hasOwnPayment(activity) && amountPaid !== price) return `Paid ${formatMoney(amountPaid, currency)}`;
+  if (isZeroAmount(price)) return null;
+  return amountPaid ? 'Paid' : 'Pay in person';
+}
 
 /** The content of a guest's StickyBar on the activity detail. */
 export default function SignupBar({ activity, now }) {
   const isOffline = useIsOffline();
+  const { data: me } = useMe();
   const [runSeatAction, isRunning] = useSeatAction(activity.id);
   const state = getSignupState(activity, now);
   if (state === 'cancelled' || state === 'ended') return <SeatStatus state={state} />;
 
   const { label, variant, endpointName, isUnavailable } = BUTTONS_BY_STATE[state];
   const isBlocked = isOffline || isRunning;
+  const paymentCaption = describePayment(activity);
+  const isAfterStay =
+    Boolean(me) && STATES_WITH_STAY_WARNING.includes(state) && startsAfterStay(activity, me);
+  // The warning replaces "Your seat is saved", which it would contradict.
+  const isSeatAtRisk = isAfterStay && state === 'going';
+
+  async function handlePress() {
+    if (endpointName === 'cancelSeat' && !(await confirmSeatCancellation(activity))) return;
+    await runSeatAction(endpointName);
+  }
 
   return (
     <>
-      <SeatStatus state={state} waitlistPosition={activity.waitlistPosition} isOffline={isOffline}>
-        {state === 'full' && (
-          <Button
-            compact
-            label="Join waiting list"
-            disabled={isBlocked}
-            onPress={() => runSeatAction('joinWaitlist')}
-          />
-        )}
-        {(state === 'going' || state === 'waiting') && <EmailOffer disabled={isOffline} />}
-      </SeatStatus>
+      {isAfterStay && (
+        <AfterStayWarning activity={activity} departureDate={me.departureDate} disabled={isOffline} />
+      )}
+      {!isSeatAtRisk && (
+        <SeatStatus state={state} waitlistPosition={activity.waitlistPosition} isOffline={isOffline}>
+          {state === 'full' && (
+            <Button
+              compact
+              label="Join waiting list"
+              disabled={isBlocked}
+              onPress={() => runSeatAction('joinWaitlist')}
+            />
+          )}
+          {(state === 'going' || state === 'waiting') && <EmailOffer disabled={isOffline} />}
+        </SeatStatus>
+      )}
       <Row gap="lg">
         <View style={styles.price}>
           <AppText variant="price" color="primary">
             {formatPrice(activity.price, activity.currency)}
           </AppText>
-          {!isZeroAmount(activity.price) && (
-            <AppText variant="tiny" color="muted">
-              Pay in person
+          {paymentCaption !== null && (
+            <AppText variant="tiny" color={activity.amountPaid ? 'primary' : 'muted'}>
+              {paymentCaption}
             </AppText>
           )}
         </View>
@@ -62,7 +91,7 @@ export default function SignupBar({ activity, now }) {
           variant={variant}
           busy={isRunning}
           disabled={isUnavailable || isBlocked}
-          onPress={() => runSeatAction(endpointName)}
+          onPress={handlePress}
           style={styles.button}
         />
       </Row>

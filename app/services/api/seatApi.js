@@ -24,7 +24,13 @@ export const seatApi = baseApi.injectEndpoints({
     takeSeat: build.mutation(
       defineSeatMutation('POST', 'signup', ({ signupCount }) => ({ signedUp: true, signupCount })),
     ),
-    cancelSeat: build.mutation(defineSeatMutation('DELETE', 'signup', () => ({ signedUp: false }))),
+    cancelSeat: build.mutation(
+      defineSeatMutation('DELETE', 'signup', () => ({
+        signedUp: false,
+        amountPaid: null,
+        othersWaiting: false,
+      })),
+    ),
     joinWaitlist: build.mutation(
       defineSeatMutation('POST', 'waitlist', ({ waitlistPosition }) => ({ waitlistPosition })),
     ),
