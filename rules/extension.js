@@ -15,8 +15,9 @@ function getExtensionStart(departureDate, today) {
   return departureDate && departureDate > today ? departureDate : today;
 }
 
-/** Returns the values of the reservation link's placeholders. */
+/** Returns the values of the reservation link's placeholders, or null when `departureDate` is null. */
 export function planExtension({ departureDate, today, nightCount }) {
+  if (!departureDate) return null;
   const checkin = getExtensionStart(departureDate, today);
   return { checkin, checkout: addDays(checkin, nightCount), nights: nightCount };
 }

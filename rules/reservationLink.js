@@ -6,6 +6,9 @@ export const SAMPLE_NIGHT_COUNT = 2;
 const PLACEHOLDER_PATTERN = /\{(checkin|checkout|nights)\}/g;
 // Browsers percent-encode braces in a link that is copied from the address bar.
 const TYPED_PLACEHOLDER_PATTERN = /(?:\{|%7B)(checkin|checkout|nights)(?:\}|%7D)/gi;
+const PLACEHOLDER_PARAMETER_PATTERN = /[^/?&#=]*=[^?&#]*\{(checkin|checkout|nights)\}[^?&#]*&?/g;
+const PLACEHOLDER_SEGMENT_PATTERN = /\/?[^/?&#]*\{(checkin|checkout|nights)\}[^/?&#]*/g;
+const DANGLING_DELIMITER_PATTERN = /[?&#]+(?=#|$)/g;
 const ISO_DATE_PATTERN = /\b\d{4}-\d{2}-\d{2}\b/g;
 const BRACED_NAME_PATTERN = /\{[\w%-]{1,30}\}/;
 
@@ -33,6 +36,15 @@ export function hasPlaceholders(reservationUrl) {
   return reservationUrl.search(PLACEHOLDER_PATTERN) !== -1;
 }
 
+/** Removes each `name=value` parameter and each path segment that holds a placeholder. */
+export function removePlaceholders(reservationUrl) {
+  if (!hasPlaceholders(reservationUrl)) return reservationUrl;
+  return reservationUrl
+    .replace(PLACEHOLDER_PARAMETER_PATTERN, '')
+    .replace(PLACEHOLDER_SEGMENT_PATTERN, '')
+    .replace(DANGLING_DELIMITER_PATTERN, '');
+}
+
 /** `extension` is the `{ checkin, checkout, nights }` of planExtension. */
 export function fillPlaceholders(reservationUrl, extension) {
   return reservationUrl.replace(PLACEHOLDER_PATTERN, (match, name) => extension[name]);
@@ -42,6 +54,6 @@ export function fillPlaceholders(reservationUrl, extension) {
 export function buildSampleUrl(reservationUrl, today) {
   return fillPlaceholders(
     reservationUrl,
-    planExtension({ departureDate: null, today, nightCount: SAMPLE_NIGHT_COUNT }),
+    planExtension({ departureDate: today, today, nightCount: SAMPLE_NIGHT_COUNT }),
   );
 }

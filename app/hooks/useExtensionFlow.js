@@ -1,4 +1,4 @@
-import { fillPlaceholders } from '@bunkside/rules/reservationLink.js';
+import { fillPlaceholders, removePlaceholders } from '@bunkside/rules/reservationLink.js';
 import { useEffect, useState } from 'react';
 import { AppState, Platform } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
@@ -10,8 +10,9 @@ import { useOpenHostelLink } from './useOpenHostelLink';
 const WEB_QUESTION_DELAY_MS = 800;
 
 /**
- * Opens the reservation link. Once the guest is back, `proposedDate` holds the departure date to ask about,
- * until `dismissQuestion` is called, `departureDate` changes or the proposed date passes.
+ * `openReservationLink` takes the result of planExtension. Once the guest is back, `isQuestionDue` is true until
+ * `dismissQuestion` is called, `departureDate` changes or `proposedDate` passes. `proposedDate` is the new
+ * departure date to ask about, or null when `departureDate` is null.
  */
 export function useExtensionFlow({ reservationUrl, departureDate, today }) {
   const dispatch = useDispatch();
@@ -30,8 +31,9 @@ export function useExtensionFlow({ reservationUrl, departureDate, today }) {
 
   const [openReservationLink] = useAction(async (extension) => {
     setIsBrowserOpen(true);
-    setPendingExtension({ previousDate: departureDate, proposedDate: extension.checkout });
-    const isOpened = await openHostelLink('reservation', fillPlaceholders(reservationUrl, extension));
+    setPendingExtension({ previousDate: departureDate, proposedDate: extension?.checkout ?? null });
+    const url = extension ? fillPlaceholders(reservationUrl, extension) : removePlaceholders(reservationUrl);
+    const isOpened = await openHostelLink('reservation', url);
     if (!isOpened) setPendingExtension(null);
 
     // iOS resolves when the browser closes. Android resolves when it opens, and AppState reports the return.
@@ -42,13 +44,14 @@ export function useExtensionFlow({ reservationUrl, departureDate, today }) {
     if (!isAwaitingAppState) setIsBrowserOpen(false);
   });
 
+  const proposedDate = pendingExtension?.proposedDate ?? null;
+  const hasProposedDatePassed = proposedDate !== null && proposedDate < today;
   const isQuestionDue =
-    !isBrowserOpen &&
-    pendingExtension?.previousDate === departureDate &&
-    pendingExtension.proposedDate >= today;
+    !isBrowserOpen && pendingExtension?.previousDate === departureDate && !hasProposedDatePassed;
   return {
     openReservationLink,
-    proposedDate: isQuestionDue ? pendingExtension.proposedDate : null,
+    isQuestionDue,
+    proposedDate,
     dismissQuestion: () => setPendingExtension(null),
   };
 }

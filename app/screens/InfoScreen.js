@@ -5,6 +5,7 @@ import GuideSection from '../components/info/GuideSection';
 import InfoBackdrop, { useBackdropHeight } from '../components/info/InfoBackdrop';
 import NextActivitySection from '../components/info/NextActivitySection';
 import ReservationSummaryCard from '../components/info/ReservationSummaryCard';
+import ReviewInvitation from '../components/info/ReviewInvitation';
 import SetupCard from '../components/info/SetupCard';
 import StayCard from '../components/info/StayCard';
 import QueryState from '../components/QueryState';
@@ -13,7 +14,11 @@ import Skeleton from '../components/Skeleton';
 import { useHostel } from '../hooks/useHostel';
 import { useHostelNow } from '../hooks/useHostelNow';
 import { useMe } from '../hooks/useMe';
+import { useSafeHeight } from '../hooks/useSafeHeight';
 import { useSession } from '../hooks/useSession';
+
+// Below this safe height, the full-size cards would push the address out of the first view.
+const MIN_FULL_LAYOUT_HEIGHT = 740;
 
 export default function InfoScreen({ navigation }) {
   const { isStaff, isOwner } = useSession();
@@ -22,12 +27,16 @@ export default function InfoScreen({ navigation }) {
   const now = useHostelNow();
   const today = getDatePart(now);
   const backdropHeight = useBackdropHeight();
-  const { name = 'Info', city, coverPhotoUrl } = hostelQuery.data ?? {};
+  const isCompact = useSafeHeight() < MIN_FULL_LAYOUT_HEIGHT;
+  const { name = 'Info', city, coverPhotoUrl, reviewUrl } = hostelQuery.data ?? {};
   const editAction = {
     icon: 'pencil-outline',
     label: 'Edit hostel',
     onPress: () => navigation.navigate('HostelEditor'),
   };
+  const reviewInvitation = !isStaff && meQuery.data && (
+    <ReviewInvitation reviewUrl={reviewUrl} stay={meQuery.data} today={today} />
+  );
 
   return (
     <Screen
@@ -46,10 +55,12 @@ export default function InfoScreen({ navigation }) {
               <ReservationSummaryCard hostel={hostel} today={today} />
             ) : (
               <QueryState query={meQuery} skeleton={<Skeleton count={1} />}>
-                {(stay) => <StayCard hostel={hostel} stay={stay} today={today} />}
+                {(stay) => <StayCard hostel={hostel} stay={stay} today={today} compact={isCompact} />}
               </QueryState>
             )}
+            {!isCompact && reviewInvitation}
             <ContactCard hostel={hostel} />
+            {isCompact && reviewInvitation}
             <EssentialsCard hostel={hostel} />
             <NextActivitySection now={now} />
             <GuideSection sections={hostel.guideSections} />

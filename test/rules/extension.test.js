@@ -4,14 +4,12 @@ import { countAddedNights, getStayProgress, planExtension } from '@bunkside/rule
 
 const today = '2027-07-10';
 
-describe('an extension starts today', () => {
-  test('without a departure date', () => {
-    assert.equal(planExtension({ departureDate: null, today, nightCount: 1 }).checkin, today);
-  });
+test('no extension is planned without a departure date', () => {
+  assert.equal(planExtension({ departureDate: null, today, nightCount: 1 }), null);
+});
 
-  test('after the departure date has passed', () => {
-    assert.equal(planExtension({ departureDate: '2027-07-09', today, nightCount: 1 }).checkin, today);
-  });
+test('an extension starts today after the departure date has passed', () => {
+  assert.equal(planExtension({ departureDate: '2027-07-09', today, nightCount: 1 }).checkin, today);
 });
 
 test('nights before today are not counted as added', () => {

@@ -14,12 +14,12 @@ export default function DepartureSheet({ visible, ...formProps }) {
   return visible ? <DepartureForm {...formProps} /> : null;
 }
 
-function DepartureForm({ title, submitLabel, initialDate, onSubmit, onClose }) {
+function DepartureForm({ title, submitLabel, schema = departureSchema, initialDate, onSubmit, onClose }) {
   const { data: me } = useMe();
   const today = getDatePart(useHostelNow());
   const [isPasswordRequested, setIsPasswordRequested] = useState(false);
   const form = useAppForm({
-    schema: departureSchema,
+    schema,
     defaultValues: { departureDate: initialDate ?? null, password: '' },
     async onSubmit({ departureDate, password }) {
       try {

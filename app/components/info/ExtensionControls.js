@@ -7,7 +7,6 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../AppText';
 import Row from '../Row';
 import Stepper from '../Stepper';
-import CardPart from './CardPart';
 import ExternalLinkButton from './ExternalLinkButton';
 import OfferBanner from './OfferBanner';
 
@@ -17,15 +16,21 @@ export default function ExtensionControls({
   departureDate,
   today,
   isEndingSoon,
+  compact,
   nightCount,
   onNightCountChange,
   onExtend,
 }) {
   const extension = planExtension({ departureDate, today, nightCount });
   return (
-    <CardPart title={isEndingSoon && 'Why not stay a little longer?'}>
+    <>
+      {isEndingSoon && (
+        <AppText role="heading" aria-level={3} variant={compact ? 'small' : 'body'} weight="bold">
+          Why not stay a little longer?
+        </AppText>
+      )}
       <OfferBanner offerText={hostel.offerText} promoCode={hostel.promoCode} />
-      {hasPlaceholders(hostel.reservationUrl) && (
+      {extension !== null && hasPlaceholders(hostel.reservationUrl) && (
         <Row>
           <View style={styles.dates}>
             <AppText weight="semibold">{formatCount(nightCount, 'extra night')}</AppText>
@@ -43,10 +48,11 @@ export default function ExtensionControls({
       <ExternalLinkButton
         label="Extend your stay"
         icon="bunk-bed-outline"
+        compact={compact}
         url={hostel.reservationUrl}
         onPress={() => onExtend(extension)}
       />
-    </CardPart>
+    </>
   );
 }
 

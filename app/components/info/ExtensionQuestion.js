@@ -1,3 +1,4 @@
+import { extensionSchema } from '@bunkside/rules/extension.js';
 import { getMaxDepartureDate } from '@bunkside/rules/stays.js';
 import { formatDate } from '@bunkside/rules/time.js';
 import { useState } from 'react';
@@ -8,7 +9,10 @@ import Button from '../Button';
 import DepartureSheet from '../Modal/DepartureSheet';
 import CardPart from './CardPart';
 
-/** Offers to confirm `proposedDate`, or refers to reception when only staff may set a date that late. */
+/**
+ * Offers to confirm `proposedDate`, or to choose a date when it is null. Refers to reception when only staff may
+ * set a date that late.
+ */
 export default function ExtensionQuestion({ proposedDate, today, onAnswered }) {
   const [extendStay] = hostelApi.useExtendStayMutation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -19,7 +23,7 @@ export default function ExtensionQuestion({ proposedDate, today, onAnswered }) {
     onAnswered();
   }
 
-  if (proposedDate > getMaxDepartureDate(today)) {
+  if (proposedDate && proposedDate > getMaxDepartureDate(today)) {
     return (
       <CardPart title="Did you extend your stay?">
         <AppText variant="small" color="muted">
@@ -32,7 +36,7 @@ export default function ExtensionQuestion({ proposedDate, today, onAnswered }) {
   return (
     <CardPart title="Did you extend your stay?">
       <AppText variant="small" color="muted">
-        If you booked more nights, confirm your new date to keep the chat and your activities.
+        {`If you booked more nights, ${proposedDate ? 'confirm' : 'add'} your new date to keep the chat and your activities.`}
       </AppText>
       <Button label="Yes, I extended" icon="check" onPress={() => setIsSheetOpen(true)} />
       <Button label="Not yet" variant="secondary" compact onPress={onAnswered} />
@@ -40,6 +44,7 @@ export default function ExtensionQuestion({ proposedDate, today, onAnswered }) {
         visible={isSheetOpen}
         title="When do you leave now?"
         submitLabel="Confirm new date"
+        schema={extensionSchema}
         initialDate={proposedDate}
         onSubmit={confirmExtension}
         onClose={() => setIsSheetOpen(false)}

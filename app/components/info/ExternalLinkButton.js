@@ -14,4 +14,4 @@ export default function ExternalLinkButton({ url, ...buttonProps }) {
   );
 }
 
-const styles = StyleSheet.create({ container: { gap: SPACING.sm } });
+const styles = StyleSheet.create({ container: { gap: SPACING.xs } });

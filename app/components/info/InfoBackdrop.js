@@ -1,8 +1,8 @@
 import { Image } from 'expo-image';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet } from 'react-native';
 import skylineSource from '../../assets/skyline.svg';
 import { HEADER_OVERLAP, SPACING } from '../../constants/layout';
+import { useSafeHeight } from '../../hooks/useSafeHeight';
 import { useTheme } from '../../hooks/useTheme';
 import Gradient from '../Gradient';
 import Photo from '../Photo';
@@ -12,8 +12,7 @@ const BOTTOM_POINT = { x: 0, y: 1 };
 
 /** Returns less height on shorter screens, which keeps the stay card and the contacts in the first view. */
 export function useBackdropHeight() {
-  const insets = useSafeAreaInsets();
-  const safeHeight = useWindowDimensions().height - insets.top - insets.bottom;
+  const safeHeight = useSafeHeight();
   if (safeHeight >= 820) return 96;
   return safeHeight >= 640 ? 40 : 0;
 }

@@ -1,21 +1,28 @@
+import { getStayProgress } from '@bunkside/rules/extension.js';
+import { getDomain } from '@bunkside/rules/httpsUrl.js';
 import { useAction } from '../../hooks/useAction';
 import { useOpenHostelLink } from '../../hooks/useOpenHostelLink';
-import CardPart from './CardPart';
-import ExternalLinkButton from './ExternalLinkButton';
+import Card from '../Card';
+import ListRow from '../ListRow';
 
-export default function ReviewInvitation({ reviewUrl }) {
+/** Renders nothing before the last day of `stay`, or when `reviewUrl` is null. */
+export default function ReviewInvitation({ reviewUrl, stay, today }) {
   const openHostelLink = useOpenHostelLink();
   const [openReviewLink] = useAction(() => openHostelLink('review', reviewUrl));
+  if (!reviewUrl || !getStayProgress(stay, today).isReviewDue) return null;
   return (
-    <CardPart title="How was your stay?">
-      <ExternalLinkButton
-        label="Leave a review"
+    <Card padded={false}>
+      <ListRow
         icon="star-outline"
-        variant="secondary"
-        compact
-        url={reviewUrl}
+        tone="warning"
+        label="How was your stay?"
+        title="Leave a review"
+        subtitle={`Opens ${getDomain(reviewUrl)}`}
+        aria-label="Leave a review"
+        accessibilityHint={`Opens ${getDomain(reviewUrl)}`}
+        actionIcon="open-in-new"
         onPress={openReviewLink}
       />
-    </CardPart>
+    </Card>
   );
 }

@@ -1,44 +1,43 @@
 import { getStayProgress } from '@bunkside/rules/extension.js';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../constants/layout';
 import { useExtensionFlow } from '../../hooks/useExtensionFlow';
 import Card from '../Card';
 import ExtensionControls from './ExtensionControls';
 import ExtensionQuestion from './ExtensionQuestion';
-import ReviewInvitation from './ReviewInvitation';
 import StaySummary from './StaySummary';
 
-/** The guest's only prompt. The question after the reservation link replaces the invitations. */
-export default function StayCard({ hostel, stay, today }) {
+/** The question after the reservation link replaces the extension controls. `compact` is for short screens. */
+export default function StayCard({ hostel, stay, today, compact }) {
   const { departureDate } = stay;
   const progress = getStayProgress(stay, today);
   const [nightCount, setNightCount] = useState(1);
-  const { openReservationLink, proposedDate, dismissQuestion } = useExtensionFlow({
+  const { openReservationLink, isQuestionDue, proposedDate, dismissQuestion } = useExtensionFlow({
     reservationUrl: hostel.reservationUrl,
     departureDate,
     today,
   });
 
   return (
-    <Card>
-      <StaySummary departureDate={departureDate} progress={progress} />
-      {proposedDate ? (
+    <Card style={compact && styles.compact}>
+      <StaySummary stay={stay} progress={progress} compact={compact} />
+      {isQuestionDue ? (
         <ExtensionQuestion proposedDate={proposedDate} today={today} onAnswered={dismissQuestion} />
       ) : (
-        <>
-          <ExtensionControls
-            hostel={hostel}
-            departureDate={departureDate}
-            today={today}
-            isEndingSoon={progress.phase !== 'staying'}
-            nightCount={nightCount}
-            onNightCountChange={setNightCount}
-            onExtend={openReservationLink}
-          />
-          {progress.isReviewDue && Boolean(hostel.reviewUrl) && (
-            <ReviewInvitation reviewUrl={hostel.reviewUrl} />
-          )}
-        </>
+        <ExtensionControls
+          hostel={hostel}
+          departureDate={departureDate}
+          today={today}
+          isEndingSoon={progress.phase !== 'staying'}
+          compact={compact}
+          nightCount={nightCount}
+          onNightCountChange={setNightCount}
+          onExtend={openReservationLink}
+        />
       )}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ compact: { gap: SPACING.sm, paddingVertical: SPACING.md } });
