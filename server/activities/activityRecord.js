@@ -19,7 +19,7 @@ export function buildActivitySelect({ hostelId, callerId }) {
          own_signup.id IS NOT NULL AS signed_up,
          CASE WHEN own_signup.paid THEN own_signup.amount_paid::text END AS amount_paid,
          own_signup.id IS NOT NULL
-           AND (SELECT count(*) FROM waitlist_entries WHERE activity_id = activities.id) > 0 AS others_waiting,
+           AND activities.id IN (SELECT activity_id FROM waitlist_entries WHERE hostel_id = ${hostelId}) AS others_waiting,
          CASE WHEN own_entry.id IS NOT NULL THEN
            (SELECT count(*)::integer FROM waitlist_entries WHERE activity_id = activities.id AND id <= own_entry.id)
          END AS waitlist_position
