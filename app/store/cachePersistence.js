@@ -3,8 +3,8 @@ import { rememberEnhancer } from 'redux-remember';
 import { pickPersistedChat } from './chatSlice';
 import { selectCacheOwner } from './sessionSlice';
 
-// Increment when a persisted shape changes. A cache with another version is dropped.
-const CACHE_VERSION = 1;
+// A stored slice with another version is dropped. `api` can be read again, but `chat` holds unsent messages.
+const VERSIONS_BY_SLICE = { api: 2, chat: 1, preferences: 1 };
 const KEY_PREFIX = 'bunkside.cache.';
 // Android reads at most 2 MB per entry, and one UTF-16 unit takes up to 3 bytes.
 const MAX_QUERY_CACHE_LENGTH = 650_000;
@@ -66,14 +66,14 @@ export function createCacheEnhancer(getState) {
     serialize(sliceState, sliceName) {
       const owner = selectCacheOwner(getState());
       return JSON.stringify({
-        version: CACHE_VERSION,
+        version: VERSIONS_BY_SLICE[sliceName],
         owner,
         data: owner && PICKERS_BY_SLICE[sliceName](sliceState),
       });
     },
     unserialize(text, sliceName) {
       const { version, owner, data } = JSON.parse(text);
-      const isUsable = version === CACHE_VERSION && owner === selectCacheOwner(getState());
+      const isUsable = version === VERSIONS_BY_SLICE[sliceName] && owner === selectCacheOwner(getState());
       return { ...getState()[sliceName], ...(isUsable && data) };
     },
     // An unreadable or unwritable cache leaves the app working from the network.

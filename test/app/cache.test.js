@@ -58,6 +58,15 @@ test('a cache of an older version is dropped', async () => {
   expect(await readAfterRestart(getPlaces)).toBeUndefined();
 });
 
+test('a chat draft that release 1.0.0 stored is kept', async () => {
+  await cachePlaces(PLACES);
+  const { owner } = JSON.parse(await AsyncStorage.getItem(CACHE_KEY));
+  const draft = { body: 'See you at eight', replyTo: null };
+  await AsyncStorage.setItem('bunkside.cache.chat', JSON.stringify({ version: 1, owner, data: { draft } }));
+
+  expect((await createStore()).getState().chat.draft).toEqual(draft);
+});
+
 test('another session’s cache is dropped', async () => {
   await cachePlaces(PLACES);
   await signIn(STAFF);
