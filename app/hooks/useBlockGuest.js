@@ -1,5 +1,6 @@
 import { safetyApi } from '../services/api/safetyApi';
 import { confirmAction } from '../services/confirm';
+import { showErrorToast } from '../services/errorToast';
 import { showToast } from '../services/toast';
 
 /** Returns a function that confirms and blocks a guest. It shows the outcome and resolves with true on success. */
@@ -16,7 +17,8 @@ export function useBlockGuest() {
     });
     if (!isConfirmed) return false;
     const { error } = await blockGuest(id);
-    showToast(error ? error.message : `${displayName} is blocked`);
+    if (error) showErrorToast(error);
+    else showToast(`${displayName} is blocked`);
     return !error;
   };
 }

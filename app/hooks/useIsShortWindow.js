@@ -1,8 +1,8 @@
-import { useWindowDimensions } from 'react-native';
+import { useSafeHeight } from './useSafeHeight';
 
-const MIN_REGULAR_HEIGHT = 680;
+const MIN_FULL_LAYOUT_HEIGHT = 740;
 
-/** Returns true on small phones, where pictures shrink to keep text and buttons in view. */
+/** Returns true on small phones, where pictures and gaps shrink to keep text and buttons in view. */
 export function useIsShortWindow() {
-  return useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+  return useSafeHeight() < MIN_FULL_LAYOUT_HEIGHT;
 }

@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { useDispatch } from 'react-redux';
 import { callChatEndpoint } from '../services/api/messageApi';
 import { confirmAction } from '../services/confirm';
-import { showToast } from '../services/toast';
+import { showErrorToast } from '../services/errorToast';
 import { refreshStaleHistory } from '../store/chat/history';
 import { saveReaction } from '../store/chat/reactions';
 import { useSession } from './useSession';
@@ -34,10 +34,7 @@ export function useMessageActions() {
   return useMemo(() => {
     // The result arrives as a socket event, or with the refreshed history while the socket is down.
     function handleResponse(response) {
-      return response.then(
-        () => dispatch(refreshStaleHistory()),
-        (error) => showToast(error.message),
-      );
+      return response.then(() => dispatch(refreshStaleHistory()), showErrorToast);
     }
     const callEndpoint = (endpointName, id) => handleResponse(dispatch(callChatEndpoint(endpointName, id)));
 

@@ -1,5 +1,6 @@
 import { safetyApi } from '../services/api/safetyApi';
 import { askChoice } from '../services/confirm';
+import { showErrorToast } from '../services/errorToast';
 import { showToast } from '../services/toast';
 
 const HOUR_CHOICES = [
@@ -20,7 +21,8 @@ export function useMuteGuest() {
     });
     if (hours === null) return false;
     const { error } = await muteGuest({ guestId: id, hours });
-    showToast(error ? error.message : `${displayName} is muted`);
+    if (error) showErrorToast(error);
+    else showToast(`${displayName} is muted`);
     return !error;
   };
 }

@@ -13,12 +13,9 @@ import Screen from '../components/Screen';
 import Skeleton from '../components/Skeleton';
 import { useHostel } from '../hooks/useHostel';
 import { useHostelNow } from '../hooks/useHostelNow';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { useMe } from '../hooks/useMe';
-import { useSafeHeight } from '../hooks/useSafeHeight';
 import { useSession } from '../hooks/useSession';
-
-// Below this safe height, the full-size cards would push the address out of the first view.
-const MIN_FULL_LAYOUT_HEIGHT = 740;
 
 export default function InfoScreen({ navigation }) {
   const { isStaff, isOwner } = useSession();
@@ -27,7 +24,7 @@ export default function InfoScreen({ navigation }) {
   const now = useHostelNow();
   const today = getDatePart(now);
   const backdropHeight = useBackdropHeight();
-  const isCompact = useSafeHeight() < MIN_FULL_LAYOUT_HEIGHT;
+  const isCompact = useIsShortWindow();
   const { name = 'Info', city, coverPhotoUrl, reviewUrl } = hostelQuery.data ?? {};
   const editAction = {
     icon: 'pencil-outline',
