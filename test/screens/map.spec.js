@@ -87,7 +87,7 @@ test('the pin picker without a map', async ({ server, openApp }) => {
   await waitForMap(page);
   await page.context().setOffline(true);
   await getButton(page, 'Move pin').click();
-  await expect(page.getByText(/^The map isn’t available/)).toBeVisible();
+  await expect(page.getByText('Where to find coordinates')).toBeVisible();
   await captureScreen(page, 'map-pin-picker-offline');
 });
 
