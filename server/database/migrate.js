@@ -8,7 +8,7 @@ const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.
 
 function ignoreLogLine() {}
 
-async function applyMigrations(pool) {
+async function applyMigrations(pool, migrationCount) {
   const client = await pool.connect();
   try {
     await client.query("SELECT pg_advisory_lock(hashtext('bunkside_migrations'))");
@@ -16,6 +16,7 @@ async function applyMigrations(pool) {
       dbClient: client,
       dir: MIGRATIONS_DIRECTORY,
       direction: 'up',
+      count: migrationCount,
       migrationsTable: 'migrations',
       singleTransaction: true,
       noLock: true,
@@ -28,10 +29,10 @@ async function applyMigrations(pool) {
   }
 }
 
-/** Applies pending migrations. An advisory lock serializes processes that start together. */
-export async function migrateDatabase(databaseUrl) {
+/** Applies up to `migrationCount` pending migrations. An advisory lock serializes processes that start together. */
+export async function migrateDatabase(databaseUrl, migrationCount = Infinity) {
   try {
-    await runWithTemporaryPool(databaseUrl, applyMigrations);
+    await runWithTemporaryPool(databaseUrl, (pool) => applyMigrations(pool, migrationCount));
   } catch (error) {
     if (error instanceof StartupError) throw error;
     // node-pg-migrate appends a stack trace to some messages.
