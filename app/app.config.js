@@ -17,10 +17,10 @@ module.exports = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APP_IDENTIFIER, buildNumber: '1', config: { usesNonExemptEncryption: false } },
+  ios: { bundleIdentifier: APP_IDENTIFIER, buildNumber: '2', config: { usesNonExemptEncryption: false } },
   android: {
     package: APP_IDENTIFIER,
-    versionCode: 1,
+    versionCode: 2,
     // The offline cache holds chat messages and sign-up lists, which must not reach a cloud backup.
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/icon-foreground.png', backgroundColor: '#FFFFFF' },
