@@ -2,6 +2,7 @@ import { useRef } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SHADOWS, SPACING } from '../constants/layout';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { createThemedStyles } from '../hooks/useTheme';
 import { KeyboardAwareScrollView } from '../services/keyboard';
 import AppText from './AppText';
@@ -23,8 +24,9 @@ export default function AuthScreen({ title, subtitle, compact = false, footer, c
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
-  const discSize = compact ? 80 : 112;
-  const headerHeight = Math.max(discSize + 64, height * (compact ? 0.18 : 0.3)) + insets.top;
+  const isCompact = useIsShortWindow() || compact;
+  const discSize = isCompact ? 80 : 112;
+  const headerHeight = Math.max(discSize + 64, height * (isCompact ? 0.18 : 0.3)) + insets.top;
 
   return (
     <View style={styles.screen}>

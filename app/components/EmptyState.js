@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../constants/layout';
+import { HEADER_OVERLAP, SPACING } from '../constants/layout';
 import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import AppText from './AppText';
 import Button from './Button';
@@ -33,6 +33,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xxl,
     paddingVertical: 40,
   },
-  compactContainer: { paddingVertical: SPACING.md },
+  // The top padding clears a tab's header, which its content overlaps.
+  compactContainer: { paddingTop: HEADER_OVERLAP + SPACING.sm, paddingBottom: SPACING.md },
   spaced: { minWidth: 160, marginTop: SPACING.md },
 });

@@ -1,6 +1,7 @@
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../../constants/layout';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { KeyboardAvoidingView } from '../../services/keyboard';
 import AppText from '../AppText';
@@ -11,6 +12,7 @@ import SheetModal from './SheetModal';
 import SheetScrollView from './SheetScrollView';
 
 const MAX_HEIGHT_RATIO = 0.8;
+const SHORT_WINDOW_MAX_HEIGHT_RATIO = 0.92;
 
 /** The modal and layout that Sheet and ConfirmHost share. It is open for as long as it is mounted. */
 export default function SheetFrame({
@@ -25,7 +27,8 @@ export default function SheetFrame({
 }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
+  const maxHeightRatio = useIsShortWindow() ? SHORT_WINDOW_MAX_HEIGHT_RATIO : MAX_HEIGHT_RATIO;
+  const maxHeight = useWindowDimensions().height * maxHeightRatio;
 
   return (
     <SheetModal label={title} isNested={isNested} onClose={onClose}>

@@ -1,4 +1,5 @@
 import { filterPins } from '@bunkside/rules/pins.js';
+import { View } from 'react-native';
 import { PLACE_CATEGORY_STYLES } from '../../constants/map';
 import Chip from '../Chip';
 import ChipRow from '../ChipRow';
@@ -10,7 +11,8 @@ const FILTER_STYLES = {
 };
 
 export default function PlaceFilterChips({ pins, selectedFilter, onSelect, style }) {
-  if (pins.length === 0) return null;
+  // The empty view keeps the margins of `style`.
+  if (pins.length === 0) return <View style={style} />;
   return (
     <ChipRow style={style}>
       {Object.entries(FILTER_STYLES).map(([filter, { pluralLabel, icon, isHiddenWhenEmpty }]) => {

@@ -24,12 +24,15 @@ export default function SignInForm({ inviteCode = '', onCreateAccount }) {
     onSubmit: useSessionMutation(accountApi.endpoints.signInStaff),
   });
   const [isResetSheetOpen, setIsResetSheetOpen] = useState(false);
+  const hasInvite = inviteCode !== '';
+  const submitButton = <Button label="Sign in" busy={form.isSaving} onPress={form.submit} />;
 
   return (
     <AuthScreen
       title="Staff sign-in"
-      subtitle={inviteCode ? 'Sign in to accept your invite.' : 'Welcome back to the desk.'}
-      compact={Boolean(inviteCode)}
+      subtitle={hasInvite ? 'Sign in to accept your invite.' : 'Welcome back to the desk.'}
+      compact={hasInvite}
+      footer={hasInvite && submitButton}
     >
       <GuestSessionNotice />
       <TextField form={form} name="email" label="Email" type="email" {...getNextKeyProps(form, 'password')} />
@@ -41,8 +44,8 @@ export default function SignInForm({ inviteCode = '', onCreateAccount }) {
         style={styles.resetButton}
         onPress={() => setIsResetSheetOpen(true)}
       />
-      {Boolean(inviteCode) && <InviteCodeField form={form} hint="For an account that has no hostel yet." />}
-      <Button label="Sign in" busy={form.isSaving} onPress={form.submit} />
+      {hasInvite && <InviteCodeField form={form} hint="For an account that has no hostel yet." />}
+      {!hasInvite && submitButton}
       <AppText variant="small" color="muted" centered style={styles.signUpPrompt}>
         Adding your hostel, or invited to one?
       </AppText>
