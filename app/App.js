@@ -7,6 +7,7 @@ import { Provider as StoreProvider } from 'react-redux';
 import AppFrame from './components/AppFrame';
 import ErrorBoundary from './components/ErrorBoundary';
 import ConfirmHost from './components/Modal/ConfirmHost';
+import DoubleTapGuard from './components/Modal/DoubleTapGuard';
 import SessionEffects from './components/SessionEffects';
 import { FONT_ASSETS } from './constants/typography';
 import { ThemeProvider } from './hooks/useTheme';
@@ -43,6 +44,7 @@ export default function App() {
                 <ConfirmHost />
                 <AppStack />
               </ErrorBoundary>
+              <DoubleTapGuard />
             </AppFrame>
           </KeyboardProvider>
         </SafeAreaProvider>

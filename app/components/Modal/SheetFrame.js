@@ -8,6 +8,7 @@ import AppText from '../AppText';
 import Entrance from '../Entrance';
 import Gradient from '../Gradient';
 import IconButton from '../IconButton';
+import DoubleTapGuard from './DoubleTapGuard';
 import SheetModal from './SheetModal';
 import SheetScrollView from './SheetScrollView';
 
@@ -71,6 +72,7 @@ export default function SheetFrame({
         </Entrance>
         {/* The browser's focus trap stops on any element that has a tabIndex, even a negative one. */}
         <Pressable aria-hidden tabIndex={null} onPress={() => onClose()} style={StyleSheet.absoluteFill} />
+        <DoubleTapGuard isActiveOnMount />
       </KeyboardAvoidingView>
       {overlay}
     </SheetModal>
