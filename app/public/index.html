@@ -38,8 +38,8 @@
           700 28px system-ui,
           sans-serif;
       }
-      /* Scrolls a focused control clear of the floating tab bar. */
-      #root div {
+      /* Scrolls the keyboard's focus clear of the floating tab bar. A tapped row stays where it is. */
+      #root:has(:focus-visible) div {
         scroll-padding-bottom: 96px;
       }
       /* Drawn inside and over the control, where neither a photo nor a clipping parent hides it. */

@@ -123,6 +123,11 @@ test('a house guide that staff write reaches a guest live', async ({ server, ope
   expect(await guestPage.evaluate(() => navigator.clipboard.readText())).toBe('sardines2027');
 });
 
+async function returnToInfo(page) {
+  await expect(page).toHaveURL(/hostel$/);
+  await getButton(page, 'Back').click();
+}
+
 test('reordering contacts keeps a colleague’s edit from the same moment', async ({ server, openApp }) => {
   const hostel = await createHostel(server);
   const page = await openApp(await createStaff(server, hostel), 'hostel/contacts');
@@ -132,6 +137,7 @@ test('reordering contacts keeps a colleague’s edit from the same moment', asyn
   await hostel.owner.put(`/hostels/${hostel.id}`, { website: 'river.example' });
 
   await getButton(page, 'Save').click();
+  await returnToInfo(page);
 
   await expect(getButton(page, /^Phone/)).toHaveText([/910 000 000 \(nights\)/, /\+351 210 000 000/]);
   await expect(getButton(page, /^Website/)).toContainText('river.example');
@@ -150,5 +156,6 @@ test('staff turn a pasted search link into a dated link and test it', async ({ s
   expect(popup.url()).toBe(expectedUrl);
 
   await getButton(page, 'Save').click();
+  await returnToInfo(page);
   await expect(page.getByText('Takes guests to new.example, with their dates filled in')).toBeVisible();
 });

@@ -64,7 +64,7 @@ test('staff add a place by search, move its pin and delete it', async ({ server,
   await getButton(card, 'Edit').click();
   await getButton(page, 'Delete place').click();
   await getButton(page, 'Delete').click();
-  await expect(getButton(page, 'All 0')).toBeVisible();
+  await expect(page.getByText('Press and hold the map to add a place')).toBeVisible();
 });
 
 test('a guest finds a place among 449 and gets directions', async ({ server, openApp }) => {
