@@ -15,7 +15,10 @@ const NOTE_PATTERNS = [
   /(\s\d\d?\p{Pd}|\b\d\d? to )?\b\d\d?(:\d\d|h\d\d|h|(\.\d\d)?\s?[ap]\.?m)\b/giu, // 08:00, 8h30, 8-10pm
   /\b\d\d? to \d\d?\b/gi, // 9 to 17
   /\b24(\/7|\/24|[\s-]?(h|hrs?|hours?))\b/gi, // 24 hours
+  /\b7 days\b/gi,
 ];
+// A range of hours, such as "8-22", after at least nine digits.
+const AMBIGUOUS_RANGE_PATTERN = /(\D*\d){9}\s+([01]?\d|2[0-4])\s?\p{Pd}\s?([01]?\d|2[0-4])\D*$/u;
 const NUMBER_PATTERN = /\+?[\d\s()./\u2010-\u2015-]+/g;
 const EXTENSION_PATTERN = /\d[\s,]*(?:ext\.?|x)\s*(\d{1,6})\b/i;
 
@@ -33,13 +36,18 @@ function splitAlternatives(candidate) {
   return parts.every(isFullNumber) ? parts : [candidate];
 }
 
+function removeNotes(phone) {
+  return NOTE_PATTERNS.reduce((rest, pattern) => rest.replace(pattern, ''), phone.normalize('NFKC'));
+}
+
 /** Returns the numbers in `phone`, longest first, each reduced to its digits and leading plus sign. */
 function extractNumbers(phone) {
-  const text = NOTE_PATTERNS.reduce((rest, pattern) => rest.replace(pattern, ''), phone.normalize('NFKC'));
-  const numbers = (text.match(NUMBER_PATTERN) ?? []).flatMap(splitAlternatives).map((candidate) =>
-    // In "+44 (0)20", the trunk prefix is not dialled after the country code.
-    candidate.replace(/(\d\s*)\(0\)/, '$1').replace(/[^+\d]/g, ''),
-  );
+  const numbers = (removeNotes(phone).match(NUMBER_PATTERN) ?? [])
+    .flatMap(splitAlternatives)
+    .map((candidate) =>
+      // In "+44 (0)20", the trunk prefix is not dialled after the country code.
+      candidate.replace(/(\d\s*)\(0\)/, '$1').replace(/[^+\d]/g, ''),
+    );
   return numbers.sort((first, second) => second.length - first.length);
 }
 
@@ -55,9 +63,19 @@ export function createPhoneField() {
     name: 'phone',
     message: 'Enter one phone number, like +351 210 000 000',
     skipAbsent: true,
-    test(phone) {
+    test(phone, { createError }) {
       // textField reports invalid text. Skipping it here bounds the input of the patterns above.
       if (!textField.isValidSync(phone)) return true;
+      if (
+        removeNotes(phone)
+          .match(NUMBER_PATTERN)
+          ?.some((candidate) => AMBIGUOUS_RANGE_PATTERN.test(candidate))
+      ) {
+        return createError({
+          message:
+            'Put opening hours in brackets, like (8-22). If it’s all one number, remove the last dash.',
+        });
+      }
       const [number = '', secondNumber = ''] = extractNumbers(phone);
       const digitCount = countDigits(number);
       return digitCount >= MIN_DIGIT_COUNT && digitCount <= MAX_DIGIT_COUNT && !isFullNumber(secondNumber);

@@ -1,8 +1,9 @@
+import { groupReportsByTarget } from '@bunkside/rules/safety.js';
 import { guestApi } from '../services/api/guestApi';
 import { safetyApi } from '../services/api/safetyApi';
 import { useSession } from './useSession';
 
-/** Returns the numbers of waiting guests and open reports. Both are 0 for a guest. */
+/** Returns the numbers of waiting guests and reported messages and profiles. Both are 0 for a guest. */
 export function useQueueCounts() {
   const { isStaff } = useSession();
   const { waitingCount } = guestApi.useGetGuestsQuery(undefined, {
@@ -13,7 +14,7 @@ export function useQueueCounts() {
   });
   const { reportCount } = safetyApi.useGetReportsQuery(undefined, {
     skip: !isStaff,
-    selectFromResult: ({ data = [] }) => ({ reportCount: data.length }),
+    selectFromResult: ({ data = [] }) => ({ reportCount: groupReportsByTarget(data).length }),
   });
   return { waitingCount, reportCount };
 }

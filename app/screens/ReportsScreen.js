@@ -18,7 +18,7 @@ export default function ReportsScreen() {
   const now = useHostelNow();
   const bottomInset = useBottomInset();
   const [previewedGuestId, setPreviewedGuestId] = useState(null);
-  const reportCount = query.data?.length ?? 0;
+  const reportCount = groupReportsByTarget(query.data ?? []).length;
 
   function renderReports(reports) {
     if (reports.length === 0) {

@@ -48,7 +48,7 @@ export async function announceMoves(transaction, updates, now) {
 
   const [{ previous, activity }] = updates;
   const newTime = `${formatDate(activity.startAt)}, ${formatTimeRange(activity)}`;
-  const newPrice = hasNewPrice(previous, activity) ? ` Price: ${describePrice(activity)}.` : '';
+  const newPrice = hasNewPrice(previous, activity) ? ` New price: ${describePrice(activity)}.` : '';
   const text = `${describeOccurrence(previous)} has changed. When: ${newTime}. Where: ${activity.meetingPoint.label}.${newPrice}`;
   await postSeriesNotice(transaction, { kind: 'activity_moved', text, updates, now });
 }

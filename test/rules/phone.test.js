@@ -38,6 +38,7 @@ const OPENING_HOURS = [
   '9 to 17',
   '- 24 hours',
   '24/7',
+  '7 days a week',
   '24 h',
 ];
 
@@ -55,4 +56,14 @@ for (const phone of ['210 000 000 / 210 000 001', '2222-3333/8888-9999']) {
   test(`the two numbers in "${phone}" are refused`, () => {
     assert.throws(() => createPhoneField().validateSync(phone), /Enter one phone number/);
   });
+}
+
+for (const phone of ['+351 911 111 111 8-22', '+49 30 1234567 8-20 Uhr']) {
+  test(`"${phone}" is refused, because its last digits may be opening hours`, () => {
+    assert.throws(() => createPhoneField().validateSync(phone), /Put opening hours in brackets/);
+  });
+}
+
+for (const phone of ['+7 495 123 10-20', '+351 911 111 111, 9-17', '+351 911 111 111 (8-22)']) {
+  test(`"${phone}" is accepted`, () => assert.equal(createPhoneField().validateSync(phone), phone));
 }

@@ -111,7 +111,7 @@ describe('editing', () => {
     await guest.post(`/activities/${activity.id}/signup`);
     await putActivity(staff, activity, { price: '12' });
     const [{ body, notice }] = await getNotices(guest);
-    assert.match(body, /Price: €12\.00\.$/);
+    assert.match(body, /New price: €12\.00\.$/);
     assert.equal(notice.forYou, true);
   });
 
