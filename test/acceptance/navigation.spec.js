@@ -1,5 +1,5 @@
 import { expect, getButton, getField, openTab, test } from '../support/browserTest.js';
-import { createActivity, createHostel } from '../support/factories.js';
+import { createActivity, createGuest, createHostel } from '../support/factories.js';
 import { getJoinPath } from '../support/joinSteps.js';
 
 /** Presses the browser's Back button. `page.goBack` would wait for a navigation that the app may cancel. */
@@ -110,3 +110,26 @@ for (const [actionName, closeCard] of Object.entries(CLOSE_ACTIONS)) {
     await expect(page).toHaveURL(/map$/);
   });
 }
+
+test('a sheet that focuses its own field returns the focus to its opener', async ({ server, openApp }) => {
+  const hostel = await createHostel(server);
+  const activity = await createActivity(server, hostel);
+  const page = await openApp(hostel.owner, `activities/${activity.id}/signups`);
+  await getButton(page, 'Add entry').press('Enter');
+  await expect(getField(page, 'Name')).toBeFocused();
+
+  await getButton(page, 'Close').press('Enter');
+
+  await expect(getButton(page, 'Add entry')).toBeFocused();
+});
+
+test('the focus stays on the button after signing up', async ({ server, openApp }) => {
+  const hostel = await createHostel(server);
+  const activity = await createActivity(server, hostel);
+  const page = await openApp(await createGuest(server, hostel), `activities/${activity.id}`);
+
+  await getButton(page, 'Sign up').press('Enter');
+
+  await expect(getButton(page, 'Cancel')).toBeEnabled();
+  await expect(getButton(page, 'Cancel')).toBeFocused();
+});

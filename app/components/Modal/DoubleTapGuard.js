@@ -2,7 +2,7 @@ import { useEffect, useState, useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getDismissalCount, subscribeToDismissals } from '../../services/sheetDismissal';
 
-const DOUBLE_TAP_MS = 400;
+const DOUBLE_TAP_MS = 500;
 
 /**
  * Covers its parent for DOUBLE_TAP_MS after any sheet closes and, with `isActiveOnMount`, after mounting.

@@ -1,10 +1,12 @@
 import { formatMoney, formatPrice, isZeroAmount } from '@bunkside/rules/money.js';
 import { getSignupState, hasOwnPayment } from '@bunkside/rules/signupState.js';
 import { startsAfterStay } from '@bunkside/rules/stays.js';
+import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useMe } from '../../hooks/useMe';
 import { useSeatAction } from '../../hooks/useSeatAction';
+import { captureKeyboardFocus } from '../../services/browser/keyboardFocus';
 import AppText from '../AppText';
 import Button from '../Button';
 import Row from '../Row';
@@ -41,6 +43,12 @@ export default function SignupBar({ activity, now }) {
   const isOffline = useIsOffline();
   const { data: me } = useMe();
   const [runSeatAction, isRunning] = useSeatAction(activity.id);
+  // A browser drops the focus of the button while it is disabled.
+  const restoreFocusRef = useRef(null);
+  useEffect(() => {
+    if (!isRunning) restoreFocusRef.current?.();
+  }, [isRunning]);
+
   const state = getSignupState(activity, now);
   if (state === 'cancelled' || state === 'ended') return <SeatStatus state={state} />;
 
@@ -53,6 +61,7 @@ export default function SignupBar({ activity, now }) {
   const isSeatAtRisk = isAfterStay && state === 'going';
 
   async function handlePress() {
+    restoreFocusRef.current = captureKeyboardFocus();
     if (endpointName === 'cancelSeat' && !(await confirmSeatCancellation(activity))) return;
     await runSeatAction(endpointName);
   }
