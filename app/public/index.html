@@ -39,8 +39,8 @@
           sans-serif;
       }
       /* Scrolls the keyboard's focus clear of the floating tab bar. A tapped row stays where it is. */
-      #root:has(:focus-visible) div {
-        scroll-padding-bottom: 96px;
+      :focus-visible {
+        scroll-margin-bottom: 96px;
       }
       /* Drawn inside and over the control, where neither a photo nor a clipping parent hides it. */
       button:focus-visible {
