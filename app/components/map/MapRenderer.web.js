@@ -52,7 +52,8 @@ function MapLibreView({ themeConfig: { style }, camera, markers, isInteractive, 
     return () => createdMap?.remove();
   }, [initialOptions]);
   useEffect(() => {
-    map?.setStyle(style).once('idle', () => setDrawnStyle(style));
+    // A diff fails, with a console warning, if the theme changes while the previous style is loading.
+    map?.setStyle(style, { diff: false }).once('idle', () => setDrawnStyle(style));
   }, [map, style]);
   useEffect(() => {
     if (map) moveCamera(map, camera);
