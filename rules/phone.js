@@ -36,13 +36,15 @@ function splitAlternatives(candidate) {
   return parts.every(isFullNumber) ? parts : [candidate];
 }
 
-function removeNotes(phone) {
-  return NOTE_PATTERNS.reduce((rest, pattern) => rest.replace(pattern, ''), phone.normalize('NFKC'));
+/** Returns each run of digits and separators in `phone` that is not part of a note. */
+function listCandidates(phone) {
+  const text = NOTE_PATTERNS.reduce((rest, pattern) => rest.replace(pattern, ''), phone.normalize('NFKC'));
+  return text.match(NUMBER_PATTERN) ?? [];
 }
 
 /** Returns the numbers in `phone`, longest first, each reduced to its digits and leading plus sign. */
 function extractNumbers(phone) {
-  const numbers = (removeNotes(phone).match(NUMBER_PATTERN) ?? [])
+  const numbers = listCandidates(phone)
     .flatMap(splitAlternatives)
     .map((candidate) =>
       // In "+44 (0)20", the trunk prefix is not dialled after the country code.
@@ -66,11 +68,7 @@ export function createPhoneField() {
     test(phone, { createError }) {
       // textField reports invalid text. Skipping it here bounds the input of the patterns above.
       if (!textField.isValidSync(phone)) return true;
-      if (
-        removeNotes(phone)
-          .match(NUMBER_PATTERN)
-          ?.some((candidate) => AMBIGUOUS_RANGE_PATTERN.test(candidate))
-      ) {
+      if (listCandidates(phone).some((candidate) => AMBIGUOUS_RANGE_PATTERN.test(candidate))) {
         return createError({
           message:
             'Put opening hours in brackets, like (8-22). If it’s all one number, remove the last dash.',

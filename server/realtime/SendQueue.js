@@ -29,7 +29,8 @@ export class SendQueue {
   }
 
   hasDraftsFor(room) {
-    return [...this.#batchInFlight, ...this.#drafts].some(({ connection }) => connection.room === room);
+    const isForRoom = ({ connection }) => connection.room === room;
+    return this.#batchInFlight.some(isForRoom) || this.#drafts.some(isForRoom);
   }
 
   waitUntilEmpty() {
